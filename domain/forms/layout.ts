@@ -1,0 +1,75 @@
+import type {
+  FieldCondition,
+  FormField,
+  FormSection,
+  FormTemplate,
+} from '@/domain/records/form-template';
+import type { Answer, SurveyResponse } from '@/domain/records/survey-response';
+
+export type FormDefinition = Pick<FormTemplate, 'sections' | 'fields'>;
+export type FormState = Pick<SurveyResponse, 'values' | 'repeatCounts'>;
+
+/** A field as it is asked: in one instance of its section, with its conditions evaluated. */
+export type Question = {
+  readonly field: FormField;
+  readonly answerKey: string;
+  readonly isRequired: boolean;
+};
+
+export type SectionInstance = {
+  /** Null for the fields that name no section. */
+  readonly section: FormSection | null;
+  readonly instanceIndex: number;
+  readonly questions: readonly Question[];
+};
+
+export function getAnswerKey(fieldKey: string, instanceIndex: number): string {
+  return instanceIndex === 0 ? fieldKey : `${fieldKey}__${instanceIndex + 1}`;
+}
+
+export function getInstanceCount(section: FormSection | null, state: FormState): number {
+  return section?.repeatLabel ? (state.repeatCounts[section.key] ?? 1) : 1;
+}
+
+/**
+ * The sections and questions that the answers so far make visible, in order.
+ * A hidden question keeps its stored answer, but satisfies no condition.
+ */
+export function listSectionInstances(form: FormDefinition, state: FormState): SectionInstance[] {
+  // By field key, so that a condition in a repeating section reads its own instance.
+  const visibleAnswers = new Map<string, Answer | undefined>();
+
+  function isMet(condition: FieldCondition): boolean {
+    return condition.anyOf.some((expected) => expected === visibleAnswers.get(condition.key));
+  }
+
+  function listQuestions(fields: readonly FormField[], instanceIndex: number): Question[] {
+    const questions: Question[] = [];
+    for (const field of fields) {
+      const answerKey = getAnswerKey(field.key, instanceIndex);
+      const isVisible = !field.showWhen || isMet(field.showWhen);
+      visibleAnswers.set(field.key, isVisible ? state.values[answerKey] : undefined);
+      if (isVisible) {
+        const isRequired = field.required || (!!field.requiredWhen && isMet(field.requiredWhen));
+        questions.push({ field, answerKey, isRequired });
+      }
+    }
+    return questions;
+  }
+
+  const instances: SectionInstance[] = [];
+  for (const section of [null, ...form.sections]) {
+    if (section?.showWhen && !isMet(section.showWhen)) {
+      continue;
+    }
+    const fields = form.fields.filter((field) => field.section === section?.key);
+    for (let index = 0; index < getInstanceCount(section, state); index += 1) {
+      instances.push({ section, instanceIndex: index, questions: listQuestions(fields, index) });
+    }
+  }
+  return instances.filter((instance) => instance.questions.length > 0);
+}
+
+export function listVisibleQuestions(form: FormDefinition, state: FormState): Question[] {
+  return listSectionInstances(form, state).flatMap((instance) => instance.questions);
+}

@@ -1,0 +1,73 @@
+import type { z } from 'zod';
+import englishMessages from '@/locales/en/rules.json';
+
+export type ProblemCode = keyof typeof englishMessages;
+
+/** Why a rule refused a write. The app shows it as `t('rules:<code>', params)`. */
+export type Problem = {
+  readonly code: ProblemCode;
+  /** The record field, or for a survey answer its answer key. */
+  readonly field?: string;
+  readonly params?: Readonly<Record<string, string | number>>;
+};
+
+function isProblemCode(text: string): text is ProblemCode {
+  return text in englishMessages;
+}
+
+function describeIssue(issue: z.core.$ZodIssue): Problem {
+  if (issue.input === undefined || issue.input === null || issue.input === '') {
+    return { code: 'required' };
+  }
+  switch (issue.code) {
+    case 'too_small':
+      return issue.origin === 'array'
+        ? { code: 'required' }
+        : { code: 'too_small', params: { min: Number(issue.minimum) } };
+    case 'too_big':
+      return {
+        code: issue.origin === 'string' ? 'too_long' : 'too_large',
+        params: { max: Number(issue.maximum) },
+      };
+    case 'invalid_type':
+      return { code: issue.expected === 'int' ? 'not_integer' : 'invalid_value' };
+    case 'invalid_value':
+      return { code: 'invalid_option' };
+    case 'custom':
+      return isProblemCode(issue.message)
+        ? { code: issue.message, params: issue.params }
+        : { code: 'invalid_value' };
+    default:
+      return { code: 'invalid_value' };
+  }
+}
+
+export type Validation<Value> =
+  | { readonly isValid: true; readonly value: Value }
+  | { readonly isValid: false; readonly problems: readonly Problem[] };
+
+export function validateSchema<Value>(schema: z.ZodType<Value>, input: unknown): Validation<Value> {
+  const result = schema.safeParse(input, { reportInput: true });
+  if (result.success) {
+    return { isValid: true, value: result.data };
+  }
+  const problems = result.error.issues.map((issue) => ({
+    ...describeIssue(issue),
+    // An invalid key is itself unstorable input, so the problem names its parent.
+    field: (issue.code === 'invalid_key' ? issue.path.slice(0, -1) : issue.path).join('.'),
+  }));
+  return { isValid: false, problems };
+}
+
+/** The English text of `problems`, for API clients and logs. */
+export function formatProblems(problems: readonly Problem[]): string {
+  return problems
+    .map(({ code, field, params }) => {
+      const message = englishMessages[code].replace(
+        /\{\{(\w+)[^}]*\}\}/g,
+        (_, name: string) => params?.[name]?.toLocaleString('en-US') ?? '',
+      );
+      return field ? `${field}: ${message}` : message;
+    })
+    .join(' ');
+}
