@@ -1,0 +1,92 @@
+import { ALTERNATE_LABELS, PRIMARY_LABEL, type Candidate } from '@/domain/records/candidate';
+import { assertCompletePosition } from '@/domain/rules/position';
+import { buildIdLookup, requireRecord } from '@/domain/rules/references';
+import type { Rule, WriteRequest } from '@/domain/rules/rule';
+import { RuleError, assertValid } from '@/domain/rules/rule-error';
+import type { UnitOfWork } from '@/domain/sync/unit-of-work';
+
+/** The letters that none of the alternates among `candidates` uses. */
+export function listFreeLabels(candidates: readonly Candidate[]): string[] {
+  return ALTERNATE_LABELS.filter(
+    (letter) => !candidates.some(({ kind, label }) => kind === 'alternate' && label === letter),
+  );
+}
+
+async function listSiblings(candidate: Candidate, records: UnitOfWork): Promise<Candidate[]> {
+  const candidates = await records.listRecords('candidate', 'siteId', candidate.siteId);
+  return candidates.filter(({ id }) => id !== candidate.id);
+}
+
+/** Stores `candidate` as an alternate, under its own letter if that is free. */
+async function putAlternate(candidate: Candidate, records: UnitOfWork): Promise<void> {
+  const freeLabels = listFreeLabels(await listSiblings(candidate, records));
+  const label = freeLabels.includes(candidate.label) ? candidate.label : freeLabels[0];
+  if (label === undefined) {
+    throw new RuleError('limit', [
+      { code: 'too_many_alternates', params: { max: ALTERNATE_LABELS.length } },
+    ]);
+  }
+  if (candidate.kind !== 'alternate' || candidate.label !== label) {
+    records.putRecord('candidate', { ...candidate, kind: 'alternate', label });
+  }
+}
+
+async function finishPrimary(
+  request: WriteRequest<'candidate'>,
+  primary: Candidate,
+): Promise<void> {
+  const { current, item, records } = request;
+  const otherPrimary = (await listSiblings(primary, records)).find(
+    ({ kind }) => kind === 'primary',
+  );
+  if (otherPrimary) {
+    // A promotion made offline demotes the primary that its phone knew, which may be outdated.
+    const isPromotion = Boolean(item.groupId) && current?.kind === 'alternate';
+    assertValid(isPromotion, { code: 'one_primary', field: 'kind' });
+    await putAlternate(otherPrimary, records);
+  }
+  if (ALTERNATE_LABELS.includes(primary.label)) {
+    records.putRecord('candidate', { ...primary, label: PRIMARY_LABEL });
+  }
+}
+
+async function finishAlternate(
+  { current, records }: WriteRequest<'candidate'>,
+  alternate: Candidate,
+): Promise<void> {
+  if (current?.kind === 'primary') {
+    const siblings = await listSiblings(alternate, records);
+    const hasPrimary = siblings.some(({ kind }) => kind === 'primary');
+    assertValid(hasPrimary, { code: 'one_primary', field: 'kind' });
+  }
+  await putAlternate(alternate, records);
+}
+
+export const candidateRule: Rule<'candidate'> = {
+  isAllowed: () => true,
+  immutableFields: ['siteId'],
+  mutableFields: [
+    'label',
+    'kind',
+    'plannedLat',
+    'plannedLng',
+    'surveyedLat',
+    'surveyedLng',
+    'gpsAccuracyM',
+    'gpsMocked',
+    'surveyedAt',
+  ],
+  async apply(request, next) {
+    await requireRecord(request, 'site', next.siteId, 'siteId');
+    assertCompletePosition(next.surveyedLat, next.surveyedLng, 'surveyedLat');
+    return next;
+  },
+  finishGroup: (request, candidate) =>
+    candidate.kind === 'primary'
+      ? finishPrimary(request, candidate)
+      : finishAlternate(request, candidate),
+  listLookups: (fields) => [
+    ...buildIdLookup('site', 'id', fields.siteId),
+    ...buildIdLookup('candidate', 'siteId', fields.siteId),
+  ],
+};

@@ -1,0 +1,64 @@
+import { PRIMARY_LABEL, candidateSchema } from '@/domain/records/candidate';
+import { toComparisonKey } from '@/domain/records/fields';
+import type { Site } from '@/domain/records/site';
+import { isOfficeRole } from '@/domain/records/user';
+import { createBaseFields } from '@/domain/rules/new-record';
+import { buildIdLookup, buildKeyLookup } from '@/domain/rules/references';
+import type { Rule, RuleContext } from '@/domain/rules/rule';
+import { assertValid } from '@/domain/rules/rule-error';
+
+/** A primary candidate that was planned at the site's own point moves with the site. */
+async function movePrimaryCandidate(
+  { records }: RuleContext,
+  current: Site,
+  { plannedLat, plannedLng }: Site,
+): Promise<void> {
+  const candidates = await records.listRecords('candidate', 'siteId', current.id);
+  const primary = candidates.find(({ kind }) => kind === 'primary');
+  if (primary?.plannedLat === current.plannedLat && primary.plannedLng === current.plannedLng) {
+    records.putRecord('candidate', { ...primary, plannedLat, plannedLng });
+  }
+}
+
+export const siteRule: Rule<'site'> = {
+  isAllowed: ({ actor }) => isOfficeRole(actor.role),
+  mutableFields: ['code', 'name', 'plannedLat', 'plannedLng', 'geofenceRadiusM'],
+  async apply(request, next) {
+    const { current, records } = request;
+    const codeKey = toComparisonKey(next.code);
+    const sitesWithCode = await records.listRecords('site', 'codeKey', codeKey);
+    assertValid(
+      sitesWithCode.every(({ id }) => id === next.id),
+      { code: 'duplicate_site_code', field: 'code', params: { code: next.code } },
+    );
+    if (
+      current &&
+      (current.plannedLat !== next.plannedLat || current.plannedLng !== next.plannedLng)
+    ) {
+      await movePrimaryCandidate(request, current, next);
+    }
+    return { ...next, codeKey };
+  },
+  listLookups: (fields) => [
+    ...buildKeyLookup('site', 'codeKey', fields.code),
+    ...buildIdLookup('candidate', 'siteId', fields.id),
+  ],
+};
+
+/** Gives a site that arrived without a primary candidate one at its planned point. */
+export async function ensurePrimaryCandidate(context: RuleContext, siteId: string): Promise<void> {
+  const site = await context.records.findRecord('site', siteId);
+  const candidates = await context.records.listRecords('candidate', 'siteId', siteId);
+  if (!site || candidates.some(({ kind }) => kind === 'primary')) {
+    return;
+  }
+  const primary = candidateSchema.parse({
+    ...createBaseFields(context, site.createdAt),
+    siteId,
+    kind: 'primary',
+    label: PRIMARY_LABEL,
+    plannedLat: site.plannedLat,
+    plannedLng: site.plannedLng,
+  });
+  context.records.putRecord('candidate', primary);
+}

@@ -1,0 +1,69 @@
+import {
+  MIN_OVERRIDE_REASON_LENGTH,
+  checkGeofence,
+  isValidOverrideReason,
+} from '@/domain/geo/geofence';
+import { toPoint, type Point } from '@/domain/geo/point';
+import type { Org } from '@/domain/records/org';
+import type { Site } from '@/domain/records/site';
+import type { Submission } from '@/domain/records/submission';
+import { requireRecord } from '@/domain/rules/references';
+import type { RuleContext } from '@/domain/rules/rule';
+import { assertValid } from '@/domain/rules/rule-error';
+import type { UnitOfWork } from '@/domain/sync/unit-of-work';
+
+/** `record` and each earlier version of it, rebuilt from its history. */
+async function listVersions<Value extends Site | Org>(
+  record: Value,
+  records: UnitOfWork,
+): Promise<Value[]> {
+  const updates = (await records.listRecords('history', 'entityId', record.id))
+    .filter(({ entity, action }) => action === 'update' && (entity === 'site' || entity === 'org'))
+    .sort((first, second) => second.createdAt.localeCompare(first.createdAt));
+  const versions = [record];
+  let version = record;
+  for (const { previousValues } of updates) {
+    version = { ...version, ...previousValues };
+    versions.push(version);
+  }
+  return versions;
+}
+
+async function isInsideEarlierGeofence(
+  position: Point,
+  site: Site,
+  org: Org,
+  records: UnitOfWork,
+): Promise<boolean> {
+  const siteVersions = await listVersions(site, records);
+  const orgVersions = await listVersions(org, records);
+  return siteVersions.some((siteVersion) =>
+    orgVersions.some((orgVersion) => checkGeofence(position, siteVersion, orgVersion).isInside),
+  );
+}
+
+/**
+ * Checks a submission against the site's geofence. Outside it a reason is required, unless the
+ * position is inside a fence that the site had earlier: the crew's copy may predate the change.
+ */
+export async function evaluateSubmission(
+  context: RuleContext,
+  siteId: string,
+  submission: Submission,
+): Promise<Pick<Submission, 'insideGeofence' | 'distanceM' | 'flags'>> {
+  const position = toPoint(submission.lat, submission.lng);
+  assertValid(position !== null, { code: 'position_required', field: 'lat' });
+  const site = await requireRecord(context, 'site', siteId, 'siteId');
+  const org = await requireRecord(context, 'org', site.orgId, 'orgId');
+  const { isInside, distanceM } = checkGeofence(position, site, org);
+  if (isInside) {
+    return { insideGeofence: true, distanceM, flags: [] };
+  }
+  const hasSiteMoved = await isInsideEarlierGeofence(position, site, org, context.records);
+  assertValid(hasSiteMoved || isValidOverrideReason(submission.overrideReason), {
+    code: 'override_reason_required',
+    field: 'overrideReason',
+    params: { min: MIN_OVERRIDE_REASON_LENGTH },
+  });
+  return { insideGeofence: false, distanceM, flags: hasSiteMoved ? ['site_moved'] : [] };
+}

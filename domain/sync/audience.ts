@@ -1,0 +1,77 @@
+import { tagRecord, type EntityRecord, type TaggedRecord } from '@/domain/records/entities';
+import type { EntityName } from '@/domain/records/entity-name';
+import { PHOTO_PARENT_ENTITIES } from '@/domain/records/photo';
+import { isOfficeRole, type Actor, type User } from '@/domain/records/user';
+import type { UnitOfWork } from '@/domain/sync/unit-of-work';
+
+const OFFICE_PRINCIPAL = 'office';
+
+/** Who may read a record: null for the whole org, or a list of user ids and `office`. */
+export type Audience = readonly string[] | null;
+
+/** The audience entries that match `actor`. */
+export function listPrincipals(actor: Actor): string[] {
+  return isOfficeRole(actor.role) ? [actor.id, OFFICE_PRINCIPAL] : [actor.id];
+}
+
+async function getParentAudience(
+  entity: EntityName,
+  id: string,
+  records: UnitOfWork,
+): Promise<Audience> {
+  const parent = await records.findRecord(entity, id);
+  return parent ? getAudience(tagRecord(entity, parent), records) : [];
+}
+
+export async function getAudience(
+  { entity, record }: TaggedRecord,
+  records: UnitOfWork,
+): Promise<Audience> {
+  switch (entity) {
+    case 'job':
+      return [OFFICE_PRINCIPAL, ...record.formerAssigneeIds, record.assigneeId];
+    case 'surveyResponse':
+      return record.status === 'draft' ? [record.authorId] : null;
+    case 'notification':
+      return [record.userId];
+    case 'photo':
+      return getParentAudience(PHOTO_PARENT_ENTITIES[record.parentType], record.parentId, records);
+    case 'history':
+      return getParentAudience(record.entity, record.entityId, records);
+    default:
+      return null;
+  }
+}
+
+export async function canRead(
+  actor: Actor,
+  tagged: TaggedRecord,
+  records: UnitOfWork,
+): Promise<boolean> {
+  const audience = await getAudience(tagged, records);
+  return audience === null || listPrincipals(actor).some((entry) => audience.includes(entry));
+}
+
+export function redactUser(user: User, reader: Actor): User {
+  if (user.id === reader.id) {
+    return user;
+  }
+  return { ...user, pushToken: null, email: reader.role === 'admin' ? user.email : null };
+}
+
+/** The copy of a record that `actor` may receive, or null if there is none. */
+export async function findReadableRecord<Entity extends EntityName>(
+  actor: Actor,
+  entity: Entity,
+  id: string,
+  records: UnitOfWork,
+): Promise<EntityRecord<Entity> | null> {
+  const record = await records.findRecord(entity, id);
+  const tagged = record && tagRecord(entity, record);
+  if (!tagged || !(await canRead(actor, tagged, records))) {
+    return null;
+  }
+  return tagged.entity === 'user'
+    ? (redactUser(tagged.record, actor) as EntityRecord<Entity>)
+    : record;
+}

@@ -1,0 +1,35 @@
+import type { RuleContext } from '@/domain/rules/rule';
+import { selectRule } from '@/domain/rules/select-rule';
+import type { PushItem } from '@/domain/sync/protocol';
+import type { Lookup } from '@/domain/sync/record-source';
+import { listDependentLookups } from '@/domain/sync/restamp-dependents';
+
+function mayChangeAudience({ entity, op, payload }: PushItem): boolean {
+  const isReassignment = entity === 'job' && 'assigneeId' in payload;
+  const isSubmission = entity === 'surveyResponse' && payload.status === 'submitted';
+  return op === 'update' && (isReassignment || isSubmission);
+}
+
+function listItemLookups(item: PushItem, { actor, records }: RuleContext): Lookup[] {
+  const { entity, entityId, payload } = item;
+  const current = records.peekRecord(entity, entityId);
+  const fields = { ...current, ...payload, id: entityId, orgId: actor.orgId };
+  return [
+    { entity, field: 'id', value: entityId },
+    ...(selectRule(entity, payload, current, actor).listLookups?.(fields, records) ?? []),
+    ...(mayChangeAudience(item) ? listDependentLookups(entityId) : []),
+  ];
+}
+
+/** Loads what the rules will read for `items`, with at most two calls to the record source. */
+export async function prefetchItems(
+  items: readonly PushItem[],
+  context: RuleContext,
+): Promise<void> {
+  await context.records.prefetch(items.flatMap((item) => listItemLookups(item, context)));
+  // An update names its references only through the stored record, and a survey through its job.
+  const indirectItems = items.filter(
+    ({ op, entity }) => op !== 'create' || entity === 'surveyResponse',
+  );
+  await context.records.prefetch(indirectItems.flatMap((item) => listItemLookups(item, context)));
+}
