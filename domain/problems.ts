@@ -46,10 +46,18 @@ export type Validation<Value> =
   | { readonly isValid: true; readonly value: Value }
   | { readonly isValid: false; readonly problems: readonly Problem[] };
 
+export function acceptValue<Value>(value: Value): Validation<Value> {
+  return { isValid: true, value };
+}
+
+export function rejectValue(problem: Problem): Validation<never> {
+  return { isValid: false, problems: [problem] };
+}
+
 export function validateSchema<Value>(schema: z.ZodType<Value>, input: unknown): Validation<Value> {
   const result = schema.safeParse(input, { reportInput: true });
   if (result.success) {
-    return { isValid: true, value: result.data };
+    return acceptValue(result.data);
   }
   const problems = result.error.issues.map((issue) => ({
     ...describeIssue(issue),
