@@ -2,6 +2,9 @@ import type { Vector3 } from '@/domain/ar/ray';
 import type { Permission } from '@/services/device/permission';
 import type { Unsubscribe } from '@/services/device/subscription';
 
+/** In m/s². */
+export const STANDARD_GRAVITY = 9.80665;
+
 export type MotionService = {
   readonly permission: Permission;
   isAvailable(): Promise<boolean>;

@@ -1,0 +1,30 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import type { DatabaseService } from '@/services/device/database';
+import { nativeRandom } from '@/services/device/native/random';
+import { createSqlConnection } from '@/services/device/native/sql-connection';
+
+// expo-sqlite's browser build cannot list its files and limits a path to 64 characters, so
+// localStorage maps each database name to a short file name.
+function toStorageKey(name: string): string {
+  return `mastline-database:${name}`;
+}
+
+async function removeDatabase(name: string): Promise<void> {
+  const fileName = localStorage.getItem(toStorageKey(name));
+  if (fileName === null) return;
+  await deleteDatabaseAsync(fileName);
+  localStorage.removeItem(toStorageKey(name));
+}
+
+/** Unencrypted: the browser build has no SQLCipher. */
+export const browserDatabase: DatabaseService = {
+  async open(name) {
+    const fileName = localStorage.getItem(toStorageKey(name)) ?? nativeRandom.createId();
+    localStorage.setItem(toStorageKey(name), fileName);
+    return createSqlConnection(await openDatabaseAsync(fileName));
+  },
+  exists: async (name) => localStorage.getItem(toStorageKey(name)) !== null,
+  remove: removeDatabase,
+  // The browser build holds at most six files, so no archive is kept.
+  archive: removeDatabase,
+};
