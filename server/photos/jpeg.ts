@@ -1,0 +1,38 @@
+import sharp from 'sharp';
+import { ApiError } from '@/server/http/api-error';
+
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+const MAX_MEGAPIXELS = 50;
+const THUMBNAIL_EDGE_PX = 400;
+const THUMBNAIL_QUALITY = 75;
+
+function rejectFile(): never {
+  throw new ApiError('invalid', 'file: The file is not a complete JPEG image.');
+}
+
+/** An upright JPEG without metadata. */
+export function createThumbnail(jpeg: Buffer): Promise<Buffer> {
+  return sharp(jpeg)
+    .autoOrient()
+    .resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: THUMBNAIL_QUALITY })
+    .toBuffer();
+}
+
+export async function assertValidJpeg(bytes: Buffer): Promise<void> {
+  // Checked first, so that an upload never reaches the decoder of another format.
+  if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
+    rejectFile();
+  }
+  const { width, height } = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(rejectFile);
+  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
+    throw new ApiError(
+      'limit',
+      `A photo is limited to ${MAX_MEGAPIXELS} megapixels; this one is ${width} by ${height} pixels.`,
+    );
+  }
+  // Scaling decodes every block, which finds a truncated or corrupt file.
+  await createThumbnail(bytes).catch(rejectFile);
+}

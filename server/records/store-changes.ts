@@ -1,0 +1,60 @@
+import type { TaggedRecord } from '@/domain/records/entities';
+import type { EntityName } from '@/domain/records/entity-name';
+import type { Audience } from '@/domain/sync/audience';
+import type { Transaction } from '@/server/database/connection';
+import { queryPrepared } from '@/server/database/prepared-statement';
+import { RECORD_SQL } from '@/server/records/record-sql';
+
+export type Change = TaggedRecord & { readonly isNew: boolean; readonly audience: Audience };
+
+type Batch = { readonly entity: EntityName; readonly isNew: boolean; readonly rows: object[] };
+
+/** Reserves `$2` stamps. They follow the database's time, and still ascend if that steps back. */
+const ADVANCE_CLOCK = `update org_clocks
+  set stamp = greatest(stamp, (extract(epoch from clock_timestamp()) * 1000000)::bigint) + $2
+  where org_id = $1 returning stamp - $2 as base_stamp`;
+
+/** Never an upsert: an id that another org has just taken must fail, not overwrite that org's row. */
+function buildStatement({ entity, isNew }: Batch, rowsParameter: string): string {
+  const { table, columns, inputFields, fieldDefinitions } = RECORD_SQL[entity];
+  const targets = `${columns}, audience, stamp`;
+  const values = `${inputFields}, input.audience, (select base_stamp from clock) + input.ordinal`;
+  const input = `json_to_recordset(${rowsParameter})
+    as input(${fieldDefinitions}, audience text[], ordinal integer)`;
+  return isNew
+    ? `insert into ${table} (${targets}) select ${values} from ${input}`
+    : `update ${table} stored set (${targets}) = (${values}) from ${input}
+       where stored.id = input.id and stored.org_id is not distinct from $1`;
+}
+
+function groupChanges(changes: readonly Change[]): Batch[] {
+  const batches = new Map<string, Batch>();
+  changes.forEach(({ entity, record, isNew, audience }, index) => {
+    const key = `${entity}/${isNew}`;
+    const batch = batches.get(key) ?? { entity, isNew, rows: [] };
+    batch.rows.push({ ...record, audience, ordinal: index + 1 });
+    batches.set(key, batch);
+  });
+  // The same set of batches gives the same prepared statement.
+  return [...batches.keys()].sort().flatMap((key) => batches.get(key) ?? []);
+}
+
+/** Stamps `changes` in order and writes them with one statement. Requires the org's lock. */
+export async function storeChanges(
+  transaction: Transaction,
+  orgId: string,
+  changes: readonly Change[],
+): Promise<void> {
+  if (changes.length === 0) {
+    return;
+  }
+  const batches = groupChanges(changes);
+  const statements = batches.map(
+    (batch, index) => `batch_${index} as (${buildStatement(batch, `$${index + 3}`)})`,
+  );
+  await queryPrepared(
+    transaction,
+    `with clock as (${ADVANCE_CLOCK}), ${statements.join(', ')} select`,
+    [orgId, changes.length, ...batches.map(({ rows }) => JSON.stringify(rows))],
+  );
+}
