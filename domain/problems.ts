@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { interpolateMessage } from '@/domain/interpolate-message';
 import englishMessages from '@/locales/en/rules.json';
 
 export type ProblemCode = keyof typeof englishMessages;
@@ -71,10 +72,7 @@ export function validateSchema<Value>(schema: z.ZodType<Value>, input: unknown):
 export function formatProblems(problems: readonly Problem[]): string {
   return problems
     .map(({ code, field, params }) => {
-      const message = englishMessages[code].replace(
-        /\{\{(\w+)[^}]*\}\}/g,
-        (_, name: string) => params?.[name]?.toLocaleString('en-US') ?? '',
-      );
+      const message = interpolateMessage(englishMessages[code], params);
       return field ? `${field}: ${message}` : message;
     })
     .join(' ');

@@ -46,3 +46,8 @@ export function offsetPoint(origin: Point, eastM: number, northM: number): Point
     lng: origin.lng + toDegrees(eastM / (EARTH_RADIUS_M * Math.cos(toRadians(origin.lat)))),
   };
 }
+
+/** Decimal degrees to about 0.1 m, latitude first. */
+export function formatPoint({ lat, lng }: Point): string {
+  return `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
+}

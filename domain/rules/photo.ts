@@ -53,7 +53,11 @@ export const photoRule: Rule<'photo'> = {
     takenAt: item.updatedAt,
   }),
   async apply(request, next) {
-    await requireRecord(request, PHOTO_PARENT_ENTITIES[next.parentType], next.parentId, 'parentId');
+    const parentEntity = PHOTO_PARENT_ENTITIES[next.parentType];
+    const parent = await requireRecord(request, parentEntity, next.parentId, 'parentId');
+    if ('authorId' in parent && parent.authorId !== request.actor.id) {
+      throw new RuleError('forbidden', [{ code: 'forbidden', field: 'parentId' }]);
+    }
     assertCompletePosition(next.lat, next.lng, 'lat');
     return {
       ...next,
