@@ -1,0 +1,81 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { subDays } from 'date-fns/subDays';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+import { ENTITY_NAMES } from '@/domain/records/entity-name';
+import type { PullResponse } from '@/domain/sync/protocol';
+import type { Db, Transaction } from '@/services/database/local-database';
+import { outbox } from '@/services/database/local-tables';
+import { requeueLostUploads } from '@/services/photos/upload-queue';
+import { readCheckpoint, updateCheckpoint } from '@/services/sync/checkpoint';
+import { hasItems } from '@/services/sync/outbox/items';
+import { dropStaleRecords, putPulledRecords, rebuildRecords } from '@/services/sync/outbox/overlay';
+
+const JOURNAL_RETENTION_DAYS = 90;
+
+async function pruneJournal(db: Db, serverTime: string): Promise<void> {
+  const cutoff = subDays(serverTime, JOURNAL_RETENTION_DAYS).toISOString();
+  await db
+    .delete(outbox)
+    .where(and(eq(outbox.state, 'journal'), lt(outbox.acknowledgedAt, cutoff)));
+}
+
+/** The server answers a replayed item that it still has from its receipt, with no second effect. */
+async function beginResync(
+  transaction: Transaction,
+  epoch: string,
+  generation: number,
+): Promise<void> {
+  await transaction.db
+    .update(outbox)
+    .set({ state: sql`iif(state = 'journal', 'replay', 'sent')` })
+    .where(inArray(outbox.state, ['journal', 'acknowledged']));
+  await updateCheckpoint(transaction.db, { cursor: null, epoch, generation, isResyncing: true });
+  transaction.markChanged('outbox');
+}
+
+/** Takes the acknowledged items that changed nothing new, such as conflicts, out of the overlay. */
+async function retireAcknowledgedItems(transaction: Transaction): Promise<void> {
+  const keys = await transaction.db
+    .update(outbox)
+    .set({ state: 'journal' })
+    .where(eq(outbox.state, 'acknowledged'))
+    .returning({ entity: outbox.entity, entityId: outbox.entityId });
+  await rebuildRecords(transaction, keys);
+}
+
+/**
+ * Stores `page` with its cursor. Returns false, and stores no record, if the journal must be
+ * replayed first: the page of a restored server would hide the work that it lost.
+ */
+export async function storePage(transaction: Transaction, page: PullResponse): Promise<boolean> {
+  const { db } = transaction;
+  const { epoch, generation, isResyncing, lastSyncAt } = await readCheckpoint(db);
+  if (epoch !== null && epoch !== page.epoch) {
+    await beginResync(transaction, page.epoch, generation + 1);
+    return false;
+  }
+  if (isResyncing && (await hasItems(db, ['replay']))) {
+    return false;
+  }
+  for (const entity of ENTITY_NAMES) {
+    await putPulledRecords(transaction, entity, page.changes[entity] ?? [], generation);
+  }
+  if (!page.hasMore) {
+    await retireAcknowledgedItems(transaction);
+  }
+  if (!page.hasMore && isResyncing) {
+    for (const entity of ENTITY_NAMES) {
+      await dropStaleRecords(transaction, entity, generation);
+    }
+    await requeueLostUploads(transaction);
+  }
+  if (!page.hasMore && lastSyncAt !== null && !isSameDay(lastSyncAt, page.serverTime)) {
+    await pruneJournal(db, page.serverTime);
+  }
+  await updateCheckpoint(db, {
+    cursor: page.cursor,
+    epoch: page.epoch,
+    isResyncing: isResyncing && page.hasMore,
+  });
+  return true;
+}

@@ -1,0 +1,59 @@
+import type { DeviceServices } from '@/services/device/device-services';
+import type { Unsubscribe } from '@/services/device/subscription';
+import type { SyncEngine } from '@/services/sync/engine/sync-engine';
+import type { LocalStore } from '@/services/sync/local-store';
+
+const SAVE_DELAY_MS = 1000;
+const POLL_INTERVAL_MS = 60_000;
+
+/** Syncs now, on reconnect, on foreground, after a save, on a push notification and on a timer. */
+export function startSyncTriggers(
+  sync: SyncEngine,
+  store: LocalStore,
+  { network, push, system }: Pick<DeviceServices, 'network' | 'push' | 'system'>,
+): Unsubscribe {
+  let isForeground = true;
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function syncIfOnline(): void {
+    if (sync.status.getState().isOnline) {
+      void sync.requestSync();
+    }
+  }
+
+  const subscriptions = [
+    network.watchReachability((isOnline) => {
+      if (isOnline !== sync.status.getState().isOnline) {
+        sync.status.setState({ isOnline });
+        syncIfOnline();
+      }
+    }),
+    system.watchForeground((isNowForeground) => {
+      isForeground = isNowForeground;
+      // Timers stop in the background, so a save just before leaving is sent at once.
+      if (isForeground || saveTimer !== undefined) {
+        void sync.requestSync();
+      }
+    }),
+    push.watchReceived(() => void sync.requestSync()),
+    store.database.watchChanges((topics) => {
+      if (topics.has('outbox')) {
+        void sync.refreshCounts();
+      }
+      if (topics.has('queuedItem')) {
+        saveTimer ??= setTimeout(() => {
+          saveTimer = undefined;
+          syncIfOnline();
+        }, SAVE_DELAY_MS);
+      }
+    }),
+  ];
+  const pollTimer = setInterval(() => isForeground && syncIfOnline(), POLL_INTERVAL_MS);
+  syncIfOnline();
+
+  return () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    clearInterval(pollTimer);
+    clearTimeout(saveTimer);
+  };
+}
