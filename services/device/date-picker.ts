@@ -5,6 +5,7 @@ export type DatePickerProps = {
   readonly value: string;
   readonly accessibilityLabel: string;
   readonly onChange: (value: string) => void;
+  /** Called when Android's dialog closes, after `onChange` if a date was chosen. */
   readonly onDismiss: () => void;
 };
 

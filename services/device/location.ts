@@ -24,5 +24,9 @@ export type LocationService = {
   /** Whether location is switched on for the whole phone. */
   isEnabled(): Promise<boolean>;
   watchPosition(listener: (reading: PositionReading) => void): Promise<Unsubscribe>;
+  /**
+   * The direction of the phone's top edge, so the phone must lie roughly flat. Android reports
+   * only changes of about 2° or more.
+   */
   watchHeading(listener: (reading: HeadingReading) => void): Promise<Unsubscribe>;
 };
