@@ -21,7 +21,7 @@ export const MAP_PALETTES = {
   },
   satellite: {
     land: '#4C5740',
-    building: '#7B776C',
+    building: '#6E6C60',
     park: '#2F4A2A',
     water: '#1F3D4A',
     street: '#5F615F',
@@ -72,7 +72,7 @@ function drawBlock(context: CanvasRenderingContext2D, block: Block, palette: Map
   if (hash < 0.1) {
     context.fillStyle = hash < 0.02 ? palette.water : palette.park;
     context.fillRect(0, 0, sizePx, sizePx);
-  } else if (sizePx >= TILE_SIZE_PX / 2) {
+  } else if (sizePx > MIN_BLOCK_SIZE_PX) {
     context.fillStyle = palette.building;
     drawBuildings(context, block);
   }
