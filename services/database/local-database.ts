@@ -13,6 +13,11 @@ const CONNECTION_PRAGMAS = [
   'PRAGMA synchronous = FULL',
   // 32 MB: each cache miss decrypts a page.
   'PRAGMA cache_size = -32768',
+  // Checkpoints at 40 MB, so that a large pull copies each index page once for many commits.
+  'PRAGMA wal_autocheckpoint = 10000',
+  'PRAGMA journal_size_limit = 4194304',
+  // Statement journals and sorts would otherwise go to temporary files.
+  'PRAGMA temp_store = MEMORY',
 ];
 
 export type Db = SqliteRemoteDatabase;
@@ -27,7 +32,7 @@ export type Transaction = {
   markChanged(topic: ChangeTopic): void;
 };
 
-function createDb(execute: SqlConnection['execute']): Db {
+export function createDb(execute: SqlConnection['execute']): Db {
   return drizzle(async (statement, params, method) => {
     const rows = await execute(statement, params);
     // For `get`, Drizzle expects the row itself, and undefined if there is none.

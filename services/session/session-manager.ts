@@ -122,8 +122,7 @@ export class SessionManager {
         return;
       }
       const { user, ...tokens } = await requestLogin();
-      // A revocation sent later would remove the push token that the new session registers.
-      await this.revocations.flush();
+      void this.revocations.flush();
       await this.openSession({ ...tokens, userId: user.id }, user).catch(() =>
         this.state.setState({ status: 'failed' }),
       );

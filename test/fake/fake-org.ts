@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import type { User } from '@/domain/records/user';
 import { FAKE_PASSWORD, FakeBackend } from '@/test/fake/fake-backend';
 import { Phone } from '@/test/support/phone';
@@ -15,10 +15,24 @@ export function createPhotoBytes() {
   return Buffer.concat([Buffer.from([0xff, 0xd8]), randomBytes(100)]);
 }
 
+export const TIMER_FUNCTIONS = [
+  'setTimeout',
+  'clearTimeout',
+  'setInterval',
+  'clearInterval',
+] as const;
+
 export const SUBMISSION = { status: 'submitted', ...SITE_POINT } as const;
 
-/** A fake backend with one site and one survey job, and the synced phone of the job's assignee. */
+/**
+ * A fake backend with one site and one survey job, and the synced phone of the job's assignee.
+ * Timers are faked, so that no scheduled sync interferes with a slow test.
+ */
 export async function createFakeOrg() {
+  if (!vi.isFakeTimers()) {
+    vi.useFakeTimers({ toFake: [...TIMER_FUNCTIONS] });
+    onTestFinished(() => void vi.useRealTimers());
+  }
   const backend = new FakeBackend();
   const coordinator = backend.insertUser('coordinator');
   const surveyor = backend.insertUser('surveyor');

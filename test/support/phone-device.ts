@@ -3,13 +3,17 @@ import { EventEmitter } from 'node:events';
 import type { AxiosAdapter } from 'axios';
 import axios, { AxiosError } from 'axios';
 import type { SessionDevice } from '@/services/session/session';
-import { createNodeDatabaseService } from '@/test/support/phone-database';
+import { createNodeDatabaseService, type OpenConnection } from '@/test/support/phone-database';
 import { createNodeFileService, createNodeImageService } from '@/test/support/phone-files';
 
 export type Backend = { readonly url: string; readonly httpAdapter?: AxiosAdapter };
 
 /** Device services in Node, with controls for the network, the clock and the app's state. */
-export function createNodeDevice(directory: string, backend: Backend) {
+export function createNodeDevice(
+  directory: string,
+  backend: Backend,
+  openConnection?: OpenConnection,
+) {
   const httpAdapter = backend.httpAdapter ?? axios.getAdapter('http');
   const events = new EventEmitter();
   const secureItems = new Map<string, string>();
@@ -22,7 +26,7 @@ export function createNodeDevice(directory: string, backend: Backend) {
   }
 
   const services: SessionDevice = {
-    database: createNodeDatabaseService(directory),
+    database: createNodeDatabaseService(directory, openConnection),
     files: createNodeFileService(directory),
     images: createNodeImageService(directory),
     network: {

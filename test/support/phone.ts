@@ -9,6 +9,7 @@ import { RECORD_TABLES } from '@/services/database/record-tables';
 import type { NewPhoto } from '@/services/photos/photo-library';
 import { SessionManager } from '@/services/session/session-manager';
 import { readQueue } from '@/services/sync/queue/queue-state';
+import type { OpenConnection } from '@/test/support/phone-database';
 import { createNodeDevice, type Backend } from '@/test/support/phone-device';
 
 /** The app's session, store and sync engine in Node, on encrypted SQLite in a temporary directory. */
@@ -17,8 +18,8 @@ export class Phone {
   readonly device: ReturnType<typeof createNodeDevice>;
   manager: SessionManager;
 
-  constructor(backend: Backend) {
-    this.device = createNodeDevice(this.directory, backend);
+  constructor(backend: Backend, openConnection?: OpenConnection) {
+    this.device = createNodeDevice(this.directory, backend, openConnection);
     this.manager = new SessionManager(this.device.services);
   }
 

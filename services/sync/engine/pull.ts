@@ -6,7 +6,7 @@ import type { PullResponse } from '@/domain/sync/protocol';
 import type { Db, Transaction } from '@/services/database/local-database';
 import { outbox } from '@/services/database/local-tables';
 import { requeueLostUploads } from '@/services/photos/upload-queue';
-import { readCheckpoint, updateCheckpoint } from '@/services/sync/checkpoint';
+import { readCheckpoint, updateCheckpoint, type Checkpoint } from '@/services/sync/checkpoint';
 import { hasItems } from '@/services/sync/outbox/items';
 import { dropStaleRecords, putPulledRecords, rebuildRecords } from '@/services/sync/outbox/overlay';
 
@@ -43,39 +43,49 @@ async function retireAcknowledgedItems(transaction: Transaction): Promise<void> 
   await rebuildRecords(transaction, keys);
 }
 
-/**
- * Stores `page` with its cursor. Returns false, and stores no record, if the journal must be
- * replayed first: the page of a restored server would hide the work that it lost.
- */
-export async function storePage(transaction: Transaction, page: PullResponse): Promise<boolean> {
-  const { db } = transaction;
-  const { epoch, generation, isResyncing, lastSyncAt } = await readCheckpoint(db);
-  if (epoch !== null && epoch !== page.epoch) {
-    await beginResync(transaction, page.epoch, generation + 1);
-    return false;
-  }
-  if (isResyncing && (await hasItems(db, ['replay']))) {
-    return false;
-  }
-  for (const entity of ENTITY_NAMES) {
-    await putPulledRecords(transaction, entity, page.changes[entity] ?? [], generation);
-  }
-  if (!page.hasMore) {
-    await retireAcknowledgedItems(transaction);
-  }
-  if (!page.hasMore && isResyncing) {
+async function finishPull(
+  transaction: Transaction,
+  checkpoint: Checkpoint,
+  serverTime: string,
+): Promise<void> {
+  const { generation, isResyncing, lastSyncAt } = checkpoint;
+  await retireAcknowledgedItems(transaction);
+  if (isResyncing) {
     for (const entity of ENTITY_NAMES) {
       await dropStaleRecords(transaction, entity, generation);
     }
     await requeueLostUploads(transaction);
   }
-  if (!page.hasMore && lastSyncAt !== null && !isSameDay(lastSyncAt, page.serverTime)) {
-    await pruneJournal(db, page.serverTime);
+  if (lastSyncAt !== null && !isSameDay(lastSyncAt, serverTime)) {
+    await pruneJournal(transaction.db, serverTime);
   }
-  await updateCheckpoint(db, {
-    cursor: page.cursor,
-    epoch: page.epoch,
-    isResyncing: isResyncing && page.hasMore,
-  });
+}
+
+/**
+ * Stores `pages` with their cursor. Returns false if the journal must be replayed first: until
+ * then, the records of a restored server would hide the work that it lost.
+ */
+export async function storePages(
+  transaction: Transaction,
+  pages: readonly PullResponse[],
+): Promise<boolean> {
+  const { db } = transaction;
+  for (const { changes, cursor, epoch, hasMore, serverTime } of pages) {
+    const checkpoint = await readCheckpoint(db);
+    if (checkpoint.epoch !== null && checkpoint.epoch !== epoch) {
+      await beginResync(transaction, epoch, checkpoint.generation + 1);
+      return false;
+    }
+    if (checkpoint.isResyncing && (await hasItems(db, ['replay']))) {
+      return false;
+    }
+    for (const entity of ENTITY_NAMES) {
+      await putPulledRecords(transaction, entity, changes[entity] ?? [], checkpoint.generation);
+    }
+    if (!hasMore) {
+      await finishPull(transaction, checkpoint, serverTime);
+    }
+    await updateCheckpoint(db, { cursor, epoch, isResyncing: checkpoint.isResyncing && hasMore });
+  }
   return true;
 }

@@ -2,12 +2,15 @@ import type { AxiosInstance } from 'axios';
 import type { PullResponse } from '@/domain/sync/protocol';
 import { fetchChanges } from '@/services/api/sync-api';
 import { readCheckpoint } from '@/services/sync/checkpoint';
-import { storePage } from '@/services/sync/engine/pull';
+import { storePages } from '@/services/sync/engine/pull';
 import { pushOutbox } from '@/services/sync/engine/push';
 import type { LocalStore } from '@/services/sync/local-store';
 import { PENDING_STATES, hasItems } from '@/services/sync/outbox/items';
 import { retryWaitingEntries } from '@/services/sync/queue/requeue';
 import { settleAll } from '@/utils/settle-all';
+
+/** Bounds the memory of a pull, and the time for which one transaction delays the screens' reads. */
+const MAX_BUFFERED_PAGE_COUNT = 5;
 
 type SyncRun = {
   readonly store: LocalStore;
@@ -15,40 +18,58 @@ type SyncRun = {
   readonly onRecordsPulled: (recordCount: number) => void;
 };
 
-async function fetchPage({ store, api }: SyncRun, cursor: string | null): Promise<PullResponse> {
-  const page = await fetchChanges(api, cursor);
-  store.clock.setServerTime(page.serverTime);
-  return page;
+type PageBatch = { readonly pages: readonly PullResponse[]; readonly lastPage: PullResponse };
+
+/** Fetches the page after `cursor`, and further pages for as long as `shouldContinue` returns true. */
+async function fetchBatch(
+  { store, api }: SyncRun,
+  cursor: string | null,
+  shouldContinue: () => boolean,
+): Promise<PageBatch> {
+  const pages: PullResponse[] = [];
+  let lastPage: PullResponse | undefined;
+  do {
+    lastPage = await fetchChanges(api, lastPage?.cursor ?? cursor);
+    store.clock.setServerTime(lastPage.serverTime);
+    pages.push(lastPage);
+  } while (lastPage.hasMore && pages.length < MAX_BUFFERED_PAGE_COUNT && shouldContinue());
+  return { pages, lastPage };
 }
 
-async function applyPage(
+async function storeBatch(
   { store, onRecordsPulled }: SyncRun,
-  page: PullResponse,
+  { pages }: PageBatch,
 ): Promise<boolean> {
   const isStored = await store.database.runTransaction((transaction) =>
-    storePage(transaction, page),
+    storePages(transaction, pages),
   );
   if (isStored) {
-    onRecordsPulled(Object.values(page.changes).reduce((total, { length }) => total + length, 0));
+    const recordLists = pages.flatMap(({ changes }) => Object.values(changes));
+    onRecordsPulled(recordLists.reduce((total, { length }) => total + length, 0));
     await store.reloadUser();
   }
   return isStored;
 }
 
-/** Pulls every page, fetching the next while one is stored. Returns null if a replay is due. */
-async function pullChanges(run: SyncRun): Promise<{ readonly cursor: string } | null> {
-  let page = await fetchPage(run, (await readCheckpoint(run.store.db)).cursor);
-  while (page.hasMore) {
-    const [nextPage, isStored] = await settleAll([
-      fetchPage(run, page.cursor),
-      applyPage(run, page),
+/**
+ * Pulls every page and returns the last cursor, or null if a replay is due. The pages that arrive
+ * during one transaction share the next, because each commit encrypts most index pages again.
+ */
+async function pullChanges(run: SyncRun): Promise<string | null> {
+  const { cursor } = await readCheckpoint(run.store.db);
+  let batch = await fetchBatch(run, cursor, () => false);
+  while (batch.lastPage.hasMore) {
+    let isStoring = true;
+    const [nextBatch, isStored] = await settleAll([
+      fetchBatch(run, batch.lastPage.cursor, () => isStoring),
+      storeBatch(run, batch).finally(() => (isStoring = false)),
     ]);
     if (!isStored) {
       return null;
     }
-    page = nextPage;
+    batch = nextBatch;
   }
-  return (await applyPage(run, page)) ? page : null;
+  return (await storeBatch(run, batch)) ? batch.lastPage.cursor : null;
 }
 
 /**
@@ -57,10 +78,10 @@ async function pullChanges(run: SyncRun): Promise<{ readonly cursor: string } | 
  */
 export async function syncRecords(run: SyncRun): Promise<void> {
   const { store, api } = run;
-  const pull = await pullChanges(run);
-  if (pull) {
+  const cursor = await pullChanges(run);
+  if (cursor !== null) {
     await store.database.runTransaction((transaction) =>
-      retryWaitingEntries(transaction, store, pull.cursor),
+      retryWaitingEntries(transaction, store, cursor),
     );
     if (!(await hasItems(store.db, PENDING_STATES))) {
       return;
@@ -68,5 +89,5 @@ export async function syncRecords(run: SyncRun): Promise<void> {
   }
   do {
     await pushOutbox(store, api);
-  } while (!(await pullChanges(run)));
+  } while ((await pullChanges(run)) === null);
 }
