@@ -1,0 +1,17 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/constants/theme';
+
+/** Buttons that share a line, and wrap when their labels do not fit. */
+export function ButtonRow({ children }: { readonly children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => (child ? <View style={styles.cell}>{child}</View> : null))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+});

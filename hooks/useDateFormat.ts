@@ -1,0 +1,38 @@
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '@/hooks/useSession';
+
+const MINUTE_MS = 60_000;
+
+type DateFormat = {
+  /** Takes a calendar date or an instant. A calendar date is the same day in every time zone. */
+  readonly formatCalendarDate: (date: string) => string;
+  readonly formatDateTime: (instant: string) => string;
+  readonly formatTime: (instant: string) => string;
+  readonly formatTimeAgo: (instant: string) => string;
+};
+
+export function useDateFormat(): DateFormat {
+  const { t, i18n } = useTranslation();
+  const { store } = useSession();
+  const locale = i18n.resolvedLanguage === 'es' ? es : enUS;
+
+  function formatTimeAgo(instant: string): string {
+    const now = store.getNow();
+    return Date.parse(now) - Date.parse(instant) < MINUTE_MS
+      ? t('justNow')
+      : formatDistanceStrict(instant, now, { locale, addSuffix: true });
+  }
+
+  return {
+    // parseISO reads a date without a time as local midnight; `new Date` would read it as UTC.
+    formatCalendarDate: (date) => format(parseISO(date), 'PP', { locale }),
+    formatDateTime: (instant) => format(instant, 'PP, p', { locale }),
+    formatTime: (instant) => format(instant, 'p', { locale }),
+    formatTimeAgo,
+  };
+}
