@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import type { EntityRecord } from '@/domain/records/entities';
 import type { EntityName } from '@/domain/records/entity-name';
+import type { Job, JobStatus } from '@/domain/records/job';
 import type { Payload, PushItem } from '@/domain/sync/protocol';
 
 /** A push item before it has an item id, a timestamp and a group. */
@@ -35,6 +36,11 @@ export function buildUpdate<Entity extends EntityName>(
     op: 'update',
     payload: pickChangedFields(current, fields),
   };
+}
+
+/** A status move carries all of `fields`, changed or not, and is never grouped with other writes. */
+export function buildJobMove(jobId: string, status: JobStatus, fields: Partial<Job> = {}): Write {
+  return { entity: 'job', entityId: jobId, op: 'update', payload: { ...fields, status } };
 }
 
 export function buildDelete(entity: 'surveyResponse' | 'photo', entityId: string): Write {

@@ -1,0 +1,18 @@
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
+
+export const CHROMIUM_LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  args: ['--disable-gpu', '--disable-quic'],
+};

@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import type { Visit } from '@/dev/seed/visit';
+import type { FormTemplate } from '@/domain/records/form-template';
+import type { Answers } from '@/domain/records/survey-response';
+import { buildCreate } from '@/domain/sync/write';
+
+function buildAnswers(siteIndex: number): Answers {
+  return {
+    accessMethod: 'bucket_truck',
+    trafficControl: false,
+    accessNotes: 'Gate code at the front desk. Park on the north side.',
+    structureType: 'rooftop',
+    indoorDeployment: false,
+    antennaHeight: 6.1 + (siteIndex % 5) * 0.5,
+    cbsdCategory: 'B',
+    radioTechnology: 'E_UTRA',
+    radioMake: 'Kestrel',
+    radioModel: 'SC-4800',
+    fccId: '2ZZZZ-SC4800',
+    cbsdSerialNumber: `KR2419X${7300 + siteIndex}`,
+    antennaGain: 16,
+    antennaAzimuth: (siteIndex * 40) % 360,
+    antennaDowntilt: 4,
+    antennaBeamwidth: 65,
+    lineOfSight: 'clear',
+    rsrp: -88,
+    power: 'ac',
+    backhaul: 'fiber',
+    grounded: true,
+    mountType: 'strand',
+    poleTag: `XC-${20400 + siteIndex}`,
+    poleOwner: 'City Power',
+    poleCondition: 'sound',
+    attachmentHeight: 6.1,
+    midSpanHeight: 4.4,
+    surfaceCrossed: 'road',
+    isBonded: true,
+    needsMakeReady: true,
+    nodeId: `N-${110 + siteIndex}`,
+    verdict: 'viable',
+  };
+}
+
+export async function seedSurvey(
+  visit: Visit,
+  template: FormTemplate,
+  isSubmitted: boolean,
+): Promise<void> {
+  const { siteIndex, siteId, candidateId, jobId, crew, position, date } = visit;
+  const surveyId = randomUUID();
+  const values = Object.fromEntries(
+    Object.entries(buildAnswers(siteIndex)).filter(([key]) =>
+      template.fields.some((field) => field.key === key),
+    ),
+  );
+  const surveyedFields = {
+    surveyedLat: position.lat,
+    surveyedLng: position.lng,
+    gpsAccuracyM: 4,
+    surveyedAt: date.toISOString(),
+  };
+  await crew.pushWrites(
+    [
+      { entity: 'candidate', entityId: candidateId, op: 'update', payload: surveyedFields },
+      buildCreate('surveyResponse', surveyId, {
+        jobId,
+        candidateId,
+        templateId: template.id,
+        templateVersion: template.version,
+        values,
+        heightMethods: { antennaHeight: 'ar' },
+      }),
+    ],
+    date,
+  );
+
+  if (template.type === 'hmno_survey') {
+    await crew.pushWrites(
+      [
+        buildCreate('violation', randomUUID(), {
+          siteId,
+          candidateId,
+          category: 'clearance',
+          severity: siteIndex % 3 === 0 ? 'high' : 'medium',
+          reference: `Pole ${values.poleTag}`,
+          description: 'Mid-span is 4.4 m over the road; 4.72 m is required.',
+        }),
+      ],
+      date,
+    );
+  }
+  if (!isSubmitted) {
+    return;
+  }
+  for (const [fieldKey, category] of [
+    ['overviewPhoto', 'overview'],
+    ['mountPhoto', 'mount'],
+  ] as const) {
+    values[fieldKey] = [
+      await crew.addPhoto(
+        { parentType: 'survey', parentId: surveyId, fieldKey, category, ...position },
+        date,
+      ),
+    ];
+  }
+  const payload = { status: 'submitted', values, ...position, gpsAccuracyM: 4 };
+  await crew.pushWrites(
+    [{ entity: 'surveyResponse', entityId: surveyId, op: 'update', payload }],
+    date,
+  );
+}
