@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+import { CHROMIUM_LAUNCH_OPTIONS } from '@/dev/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  globalSetup: './test/browser/support/global-setup.ts',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});
