@@ -3,6 +3,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import { LogController, fastify, type FastifyInstance } from 'fastify';
+import { accountRoutes } from '@/server/accounts/routes';
 import { requireAuthentication } from '@/server/auth/authentication';
 import { authRoutes } from '@/server/auth/routes';
 import type { ServerContext } from '@/server/context';
@@ -13,7 +14,7 @@ import { logResponse, serializeError } from '@/server/http/logging';
 import { photoRoutes } from '@/server/photos/routes';
 import { syncRoutes } from '@/server/sync/routes';
 
-const ROUTE_PLUGINS = [healthRoutes, authRoutes, syncRoutes, photoRoutes];
+const ROUTE_PLUGINS = [healthRoutes, authRoutes, accountRoutes, syncRoutes, photoRoutes];
 
 /** Long enough for the largest upload on a slow mobile link. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;

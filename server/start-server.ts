@@ -3,6 +3,7 @@ import { buildApp } from '@/server/app';
 import { openDatabase } from '@/server/database/connection';
 import { migrateDatabase } from '@/server/database/migrate';
 import { MediaStore } from '@/server/photos/media-store';
+import { startQueue } from '@/server/queue/start-queue';
 import type { Settings } from '@/server/settings';
 
 export type RunningServer = {
@@ -16,8 +17,12 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   await migrateDatabase(settings.DATABASE_URL);
   const database = openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
   const accessTokens = await createAccessTokens(settings.TOKEN_SECRET);
-  const app = buildApp({ settings, database, media, accessTokens });
-  app.addHook('onClose', () => database.$client.end());
+  const context = { settings, database, media, accessTokens };
+  const app = buildApp(context);
+  const queue = startQueue(context, app.log);
+  app.addHook('onClose', async () => {
+    await Promise.all([queue.stop(), database.$client.end()]);
+  });
   try {
     const url = await app.listen({ host: settings.HOST, port: settings.PORT });
     return { url, stop: () => app.close() };

@@ -1,5 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
+import type { Account } from '@/server/auth/accounts';
 import type { Queryable } from '@/server/database/connection';
 import { passwords } from '@/server/database/schema/auth';
 
@@ -39,11 +40,11 @@ export async function findPasswordHash(
 
 export async function storePasswordHash(
   database: Queryable,
-  userId: string,
+  user: Account['user'],
   passwordHash: string,
 ): Promise<void> {
   await database
     .insert(passwords)
-    .values({ userId, hash: passwordHash })
+    .values({ userId: user.id, email: user.email, hash: passwordHash })
     .onConflictDoUpdate({ target: passwords.userId, set: { hash: passwordHash } });
 }

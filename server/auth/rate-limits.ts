@@ -74,3 +74,11 @@ export function listGuessLimits(action: string, email: string, address: string):
     { key: `${action} ${address}`, maxCount: 500 },
   ];
 }
+
+/** The limits on having codes mailed to `email`. */
+export function listMailLimits(action: string, email: string, address: string): RateLimit[] {
+  return [
+    { key: `${action} ${email}`, maxCount: 5 },
+    { key: `${action} ${address}`, maxCount: 200 },
+  ];
+}

@@ -1,6 +1,6 @@
 import type { FastifyPluginAsync } from 'fastify';
 import { loginSchema, logoutSchema, refreshSchema } from '@/domain/accounts/requests';
-import { findAccount } from '@/server/auth/find-account';
+import { listAccounts } from '@/server/auth/accounts';
 import { findPasswordHash, verifyPassword } from '@/server/auth/passwords';
 import { limitFailures, listGuessLimits } from '@/server/auth/rate-limits';
 import {
@@ -24,7 +24,7 @@ export const authRoutes: FastifyPluginAsync<ServerContext> = async (
 ) => {
   app.post('/auth/login', { config: { isPublic: true } }, async (request) => {
     const { email, password } = parseInput(loginSchema, request.body);
-    const account = await findAccount(database, email);
+    const [account] = await listAccounts(database, email);
     const isVerified = await limitFailures(
       database,
       listGuessLimits('login', email, request.ip),

@@ -1,29 +1,29 @@
 import { and, eq, gt, notExists } from 'drizzle-orm';
-import { z } from 'zod';
+import type { FastifyRequest } from 'fastify';
 import { identifierSchema } from '@/domain/records/fields';
+import { listValidItems, type PushEntry } from '@/domain/sync/parse-push';
 import type { Database, Transaction } from '@/server/database/connection';
 import { sessions } from '@/server/database/schema/auth';
 import { users } from '@/server/database/schema/orgs';
+import { getRequestLanguage } from '@/server/http/language';
 import { clearPushToken } from '@/server/records/write-records';
 
-const registrationSchema = z.object({ payload: z.object({ pushToken: identifierSchema }) });
-
-function isUserItem(item: unknown): boolean {
-  return item instanceof Object && 'entity' in item && item.entity === 'user';
-}
-
-/** Notes the push token that `items` register, so that ending the session can revoke it. */
+/** Notes the push token that `entries` register, so that ending the session can revoke it. */
 export async function recordSessionPushToken(
   database: Database,
-  sessionId: string,
-  items: readonly unknown[],
+  request: FastifyRequest,
+  entries: readonly PushEntry[],
 ): Promise<void> {
-  const registration = items
-    .filter(isUserItem)
-    .flatMap((item) => registrationSchema.safeParse(item).data ?? [])
-    .at(-1);
-  if (registration) {
-    await database.update(sessions).set(registration.payload).where(eq(sessions.id, sessionId));
+  const registration = listValidItems(entries).findLast(
+    ({ entity, entityId, payload }) =>
+      entity === 'user' && entityId === request.actor.id && payload.pushToken,
+  );
+  const pushToken = registration && identifierSchema.safeParse(registration.payload.pushToken).data;
+  if (pushToken) {
+    await database
+      .update(sessions)
+      .set({ pushToken, language: getRequestLanguage(request) })
+      .where(eq(sessions.id, request.sessionId));
   }
 }
 

@@ -13,7 +13,7 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
 // a listener would end the process.
 function ignoreConnectionError(): void {}
 
-export function createPool(databaseUrl: string, poolSize: number): Pool {
+function createPool(databaseUrl: string, poolSize: number): Pool {
   return new Pool({
     connectionString: databaseUrl,
     max: poolSize,

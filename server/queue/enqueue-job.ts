@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '@/server/database/connection';
-
-export type TaskName = 'send_code' | 'send_pushes' | 'check_push_receipts' | 'delete_expired_data';
+import type { TaskName } from '@/server/queue/task';
 
 type JobOptions = {
   /** A waiting job with the same task and key is replaced. */

@@ -3,31 +3,47 @@ import type { PushResult } from '@/domain/sync/protocol';
 import type { Transaction } from '@/server/database/connection';
 import { queryPrepared } from '@/server/database/prepared-statement';
 
-export async function loadReceipts(
-  transaction: Transaction,
-  userId: string,
-  itemIds: readonly string[],
-): Promise<Receipts> {
-  const rows = await queryPrepared<{ id: string; result: PushResult | null }>(
-    transaction,
-    `select id, result from unnest($2::text[]) as id,
-      lateral (select result from receipts where user_id = $1 and item_id = id limit 1) receipt`,
-    [userId, itemIds],
-  );
-  return new Map(rows.map(({ id, result }) => [id, result ?? { id, status: 'ok' }]));
-}
+type ReceiptKey = { readonly userId: string; readonly itemId: string };
+type ReceiptRow = ReceiptKey & { readonly result?: PushResult | null };
 
-export async function storeReceipts(
-  transaction: Transaction,
-  userId: string,
-  receipts: Receipts,
-): Promise<void> {
-  const results = [...receipts.values()].map((result) =>
-    result.status === 'ok' ? null : JSON.stringify(result),
-  );
-  await queryPrepared(
-    transaction,
-    'insert into receipts (user_id, item_id, result) select $1, * from unnest($2::text[], $3::json[])',
-    [userId, [...receipts.keys()], results],
-  );
+const INPUT = 'json_to_recordset($1) as input("userId" uuid, "itemId" text, result json)';
+
+/** `limit` makes the planner probe the primary key once for each item. */
+const SELECT_RECEIPTS = `select "userId", "itemId", stored.result from ${INPUT},
+  lateral (select result from receipts where user_id = "userId" and item_id = "itemId" limit 1) stored`;
+
+const INSERT_RECEIPTS = `insert into receipts (user_id, item_id, result) select * from ${INPUT}`;
+
+/** The receipts that one transaction reads and adds. Requires the org's lock. */
+export class ReceiptStore {
+  private readonly receiptsByUser = new Map<string, Map<string, PushResult>>();
+  private readonly newRows: ReceiptRow[] = [];
+
+  constructor(private readonly transaction: Transaction) {}
+
+  async loadReceipts(keys: readonly ReceiptKey[]): Promise<void> {
+    const rows = await queryPrepared<ReceiptRow>(this.transaction, SELECT_RECEIPTS, [
+      JSON.stringify(keys),
+    ]);
+    for (const { userId, itemId, result } of rows) {
+      this.getReceipts(userId).set(itemId, result ?? { id: itemId, status: 'ok' });
+    }
+  }
+
+  getReceipts(userId: string): Map<string, PushResult> {
+    const receipts = this.receiptsByUser.get(userId) ?? new Map<string, PushResult>();
+    this.receiptsByUser.set(userId, receipts);
+    return receipts;
+  }
+
+  addReceipts(userId: string, receipts: Receipts): void {
+    for (const [itemId, result] of receipts) {
+      this.getReceipts(userId).set(itemId, result);
+      this.newRows.push(result.status === 'ok' ? { userId, itemId } : { userId, itemId, result });
+    }
+  }
+
+  async storeAddedReceipts(): Promise<void> {
+    await queryPrepared(this.transaction, INSERT_RECEIPTS, [JSON.stringify(this.newRows)]);
+  }
 }

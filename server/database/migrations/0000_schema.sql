@@ -151,7 +151,9 @@ CREATE TABLE "account_codes" (
 --> statement-breakpoint
 CREATE TABLE "passwords" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"hash" text NOT NULL
+	"email" text NOT NULL,
+	"hash" text NOT NULL,
+	CONSTRAINT "passwords_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
@@ -170,6 +172,7 @@ CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"push_token" text,
+	"language" text,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
 );
@@ -292,7 +295,7 @@ CREATE TABLE "users" (
 	"role" "user_role" NOT NULL,
 	"authorized" boolean NOT NULL,
 	"push_token" text,
-	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_email_unique" UNIQUE("email","org_id"),
 	CONSTRAINT "users_email_lower_case" CHECK ("users"."email" = lower("users"."email"))
 );
 --> statement-breakpoint

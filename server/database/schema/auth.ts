@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '@/server/database/columns';
 import { users } from '@/server/database/schema/orgs';
+import type { Language } from '@/server/http/language';
 
 export const codePurpose = pgEnum('code_purpose', ['invitation', 'password_reset']);
 export type CodePurpose = (typeof codePurpose.enumValues)[number];
@@ -11,6 +12,8 @@ export const passwords = pgTable('passwords', {
   userId: uuid()
     .primaryKey()
     .references(() => users.id),
+  /** The user's own. Several orgs may invite an address, but it signs in to only one. */
+  email: text().notNull().unique(),
   hash: text().notNull(),
 });
 
@@ -24,6 +27,8 @@ export const sessions = pgTable(
       .references(() => users.id),
     /** The push token that this sign-in last registered, to revoke when it ends. */
     pushToken: text(),
+    /** The language of the messages sent to `pushToken`. */
+    language: text().$type<Language>(),
     createdAt: instant()
       .notNull()
       .default(sql`now()`),

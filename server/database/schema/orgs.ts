@@ -10,6 +10,7 @@ import {
   pgEnum,
   pgTable,
   text,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { UNIT_SYSTEMS, type Org } from '@/domain/records/org';
@@ -50,7 +51,7 @@ export const users = pgTable(
   {
     ...recordColumns,
     name: text().notNull(),
-    email: text().notNull().unique(),
+    email: text().notNull(),
     role: userRole().notNull(),
     authorized: boolean().notNull(),
     /** Unique: see the deferred constraints migration. */
@@ -58,6 +59,7 @@ export const users = pgTable(
   },
   (table) => [
     createStampIndex(table, 'users'),
+    unique('users_email_unique').on(table.email, table.orgId),
     index('users_role_index').on(table.role),
     foreignKey({ columns: [table.orgId], foreignColumns: [orgs.id] }),
     check('users_email_lower_case', sql`${table.email} = lower(${table.email})`),
