@@ -18,7 +18,18 @@ const ROUTE_PLUGINS = [healthRoutes, authRoutes, accountRoutes, syncRoutes, phot
 
 /** Long enough for the largest upload on a slow mobile link. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
+const DRAIN_INTERVAL_MS = 100;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+/** `close` ends only the connections that are idle at that moment; the rest would be kept alive. */
+function drainOnClose(app: FastifyInstance): void {
+  let timer: ReturnType<typeof setInterval> | undefined;
+  app.addHook('preClose', async () => {
+    app.log.info('stopping after the requests in flight');
+    timer = setInterval(() => app.server.closeIdleConnections(), DRAIN_INTERVAL_MS);
+  });
+  app.addHook('onClose', async () => clearInterval(timer));
+}
 
 export function buildApp(context: ServerContext): FastifyInstance {
   const app = fastify({
@@ -40,6 +51,7 @@ export function buildApp(context: ServerContext): FastifyInstance {
     reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
   });
   app.addHook('onResponse', logResponse);
+  drainOnClose(app);
 
   // Any origin is safe: requests carry bearer tokens, never cookies.
   app.register(cors, {

@@ -25,6 +25,8 @@ export type PushStandIn = {
   /** By push token: the error to report in its tickets, or in its receipts. */
   readonly ticketErrors: Map<string, ErrorCode>;
   readonly receiptErrors: Map<string, ErrorCode>;
+  /** Expo refuses a batch that mixes one of these with other tokens. */
+  readonly otherProjectTokens: Set<string>;
   stop(): Promise<void>;
   /** Listens on the same port again after `stop`. */
   restart(): Promise<void>;
@@ -52,6 +54,7 @@ export async function startPushStandIn({
   const batchSizes: number[] = [];
   const ticketErrors = new Map<string, ErrorCode>();
   const receiptErrors = new Map<string, ErrorCode>();
+  const otherProjectTokens = new Set<string>();
   const receipts = new Map<string, ExpoPushReceipt>();
 
   function acceptMessage(message: ExpoPushMessage): ExpoPushTicket {
@@ -84,6 +87,9 @@ export async function startPushStandIn({
     ) {
       throw new Error(`Expected at most ${MAX_BATCH_SIZE} messages at /--/api/v2/push/send.`);
     }
+    if (new Set(body.map(({ to }) => otherProjectTokens.has(to))).size > 1) {
+      throw new Error('All messages in a request must be for the same project.');
+    }
     batchSizes.push(body.length);
     return body.map(acceptMessage);
   }
@@ -107,6 +113,7 @@ export async function startPushStandIn({
     batchSizes,
     ticketErrors,
     receiptErrors,
+    otherProjectTokens,
     stop: () => new Promise((resolve) => server.close(() => resolve()).closeAllConnections()),
     async restart() {
       await once(server.listen(boundPort, '127.0.0.1'), 'listening');

@@ -12,6 +12,7 @@ function toApiError(error: FastifyError | ApiError, request: FastifyRequest): Ap
       return new ApiError('invalid', 'The request body must be multipart/form-data.');
     case 'ENOSPC':
     case 'EDQUOT':
+    case 'EFBIG':
       return new ApiError('storage_full', 'The server has no storage space left.');
   }
   const { statusCode = 500, message } = error;

@@ -14,7 +14,7 @@ export function buildPhotoForm(fields: PhotoFields, jpeg: Uint8Array) {
 }
 
 export function createApiClient(serverUrl: string, accessToken?: string) {
-  /** Sends `body` as JSON unless it is a form or text. The reply's is parsed JSON or a `Buffer`. */
+  /** Sends a form, text or a `Buffer` as it is. The reply's body is parsed JSON or a `Buffer`. */
   async function sendRequest(method: string, path: string, body?: unknown, headers = {}) {
     const isForm = body instanceof FormData;
     const response = await fetch(`${serverUrl}${path}`, {
@@ -24,7 +24,8 @@ export function createApiClient(serverUrl: string, accessToken?: string) {
         ...(body !== undefined && !isForm && { 'content-type': 'application/json' }),
         ...headers,
       },
-      body: isForm || typeof body === 'string' ? body : JSON.stringify(body),
+      body:
+        isForm || typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body),
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const isJson =
