@@ -10,6 +10,8 @@ const STATUS_CODES = {
   not_found: 404,
   parent_not_synced: 409,
   email_taken: 409,
+  photos_missing: 409,
+  not_approved: 409,
   limit: 413,
   unsupported_media_type: 415,
   incomplete: 422,

@@ -1,0 +1,72 @@
+import type { Point } from '@/domain/geo/point';
+
+/** A `Date` is an instant. */
+export type CellValue = string | number | boolean | Date | null;
+
+export type ExportColumn = {
+  /** The property name in GeoJSON and KML. */
+  readonly key: string;
+  /** The header in CSV and XLSX. */
+  readonly header: string;
+};
+
+export type ExportRow = {
+  /** The name of its placemark. */
+  readonly title: string;
+  readonly point: Point;
+  readonly values: readonly CellValue[];
+};
+
+/** A subject's data, in the form that every format is written from. */
+export type ExportTable = {
+  readonly title: string;
+  readonly columns: readonly ExportColumn[];
+  readonly batches: AsyncIterable<readonly ExportRow[]>;
+};
+
+export type ColumnDefinition<Row> = readonly [
+  key: string,
+  header: string,
+  getValue: (row: Row) => CellValue | undefined,
+];
+
+type TableDefinition<Row> = {
+  readonly title: string;
+  readonly columns: readonly ColumnDefinition<Row>[];
+  /** The ids of the records, in the order of the export. */
+  readonly ids: readonly { readonly id: string }[];
+  loadRows(ids: string[]): Promise<Row[]>;
+  getTitle(row: Row): string;
+  getPoint(row: Row): Point;
+};
+
+const CELLS_PER_BATCH = 4000;
+
+/** Loads one batch for each query, so that a slow download holds no database connection. */
+async function* readBatches<Row extends { id: string }>(
+  definition: TableDefinition<Row>,
+): AsyncGenerator<ExportRow[]> {
+  const { columns, ids } = definition;
+  const batchSize = Math.ceil(CELLS_PER_BATCH / columns.length);
+  for (let offset = 0; offset < ids.length; offset += batchSize) {
+    const batchIds = ids.slice(offset, offset + batchSize).map(({ id }) => id);
+    const rowsById = new Map((await definition.loadRows(batchIds)).map((row) => [row.id, row]));
+    yield batchIds
+      .flatMap((id) => rowsById.get(id) ?? [])
+      .map((row) => ({
+        title: definition.getTitle(row),
+        point: definition.getPoint(row),
+        values: columns.map(([, , getValue]) => getValue(row) ?? null),
+      }));
+  }
+}
+
+export function buildExportTable<Row extends { id: string }>(
+  definition: TableDefinition<Row>,
+): ExportTable {
+  return {
+    title: definition.title,
+    columns: definition.columns.map(([key, header]) => ({ key, header })),
+    batches: readBatches(definition),
+  };
+}
