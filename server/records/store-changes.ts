@@ -14,6 +14,9 @@ const ADVANCE_CLOCK = `update org_clocks
   set stamp = greatest(stamp, (extract(epoch from clock_timestamp()) * 1000000)::bigint) + $2
   where org_id = $1 returning stamp - $2 as base_stamp`;
 
+/** Takes the stamps after `$2`, and leaves the clock to the caller. */
+const USE_RESERVED_STAMPS = 'select $1::uuid as org_id, $2::bigint as base_stamp';
+
 /** Never an upsert: an id that another org has just taken must fail, not overwrite that org's row. */
 function buildStatement({ entity, isNew }: Batch, rowsParameter: string): string {
   const { table, columns, inputFields, fieldDefinitions } = RECORD_SQL[entity];
@@ -39,11 +42,15 @@ function groupChanges(changes: readonly Change[]): Batch[] {
   return [...batches.keys()].sort().flatMap((key) => batches.get(key) ?? []);
 }
 
-/** Stamps `changes` in order and writes them with one statement. Requires the org's lock. */
+/**
+ * Stamps `changes` in order and writes them with one statement.
+ * Requires the org's lock, unless the caller has reserved the stamps after `baseStamp`.
+ */
 export async function storeChanges(
   transaction: Transaction,
   orgId: string,
   changes: readonly Change[],
+  baseStamp?: number,
 ): Promise<void> {
   if (changes.length === 0) {
     return;
@@ -52,9 +59,10 @@ export async function storeChanges(
   const statements = batches.map(
     (batch, index) => `batch_${index} as (${buildStatement(batch, `$${index + 3}`)})`,
   );
-  await queryPrepared(
-    transaction,
-    `with clock as (${ADVANCE_CLOCK}), ${statements.join(', ')} select`,
-    [orgId, changes.length, ...batches.map(({ rows }) => JSON.stringify(rows))],
-  );
+  const clock = baseStamp === undefined ? ADVANCE_CLOCK : USE_RESERVED_STAMPS;
+  await queryPrepared(transaction, `with clock as (${clock}), ${statements.join(', ')} select`, [
+    orgId,
+    baseStamp ?? changes.length,
+    ...batches.map(({ rows }) => JSON.stringify(rows)),
+  ]);
 }

@@ -15,7 +15,7 @@ import { storeChanges, type Change } from '@/server/records/store-changes';
 export type WriteContext = Omit<RuleContext, 'actor'>;
 
 /** Locks the org until the transaction ends, and returns the database's time once it has the lock. */
-async function lockOrg(transaction: Transaction, orgId: string): Promise<string> {
+export async function lockOrg(transaction: Transaction, orgId: string): Promise<string> {
   const [clock] = await queryPrepared<{ now: Date }>(
     transaction,
     'select clock_timestamp() as now from (select from org_clocks where org_id = $1 for update) clock',
@@ -27,7 +27,10 @@ async function lockOrg(transaction: Transaction, orgId: string): Promise<string>
   return clock.now.toISOString();
 }
 
-async function listChanges(records: UnitOfWork, source: PostgresRecordSource): Promise<Change[]> {
+export async function listChanges(
+  records: UnitOfWork,
+  source: PostgresRecordSource,
+): Promise<Change[]> {
   const changes: Change[] = [];
   for (const tagged of records.listChanges()) {
     const isNew = !source.getLoadedRecord(tagged.entity, tagged.record.id);

@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, lte, sql } from 'drizzle-orm';
+import { UnitOfWork } from '@/domain/sync/unit-of-work';
+import type { Database, Transaction } from '@/server/database/connection';
+import { orgClocks } from '@/server/database/schema/orgs';
+import { runTransaction } from '@/server/database/transaction';
+import { PostgresRecordSource } from '@/server/records/postgres-record-source';
+import { storeChanges } from '@/server/records/store-changes';
+import {
+  listChanges,
+  lockOrg,
+  writeRecords,
+  type WriteContext,
+} from '@/server/records/write-records';
+
+export type BatchWriter = (batchWork: (context: WriteContext) => Promise<void>) => Promise<void>;
+type BatchedWork<Result> = (transaction: Transaction, writeBatch: BatchWriter) => Promise<Result>;
+
+/** Another write of the org invalidated an attempt that ran without the org's lock. */
+export class ConcurrentWriteError extends Error {}
+
+async function readClock(
+  transaction: Transaction,
+  orgId: string,
+): Promise<{ stamp: number; nowMs: number }> {
+  const [clock] = await transaction
+    .select({
+      stamp: orgClocks.stamp,
+      nowMs: sql`floor(extract(epoch from clock_timestamp()) * 1000)`.mapWith(Number),
+    })
+    .from(orgClocks)
+    .where(eq(orgClocks.orgId, orgId));
+  if (!clock) {
+    throw new Error(`No org has the id ${orgId}.`);
+  }
+  return clock;
+}
+
+/**
+ * Stamps its records `leadMs` ahead of the org's clock, and moves the clock past them to commit.
+ * Stamps stay in commit order, because the attempt fails if another write got that far first.
+ */
+async function writeWithoutLock<Result>(
+  transaction: Transaction,
+  orgId: string,
+  leadMs: number,
+  work: BatchedWork<Result>,
+): Promise<Result> {
+  const clock = await readClock(transaction, orgId);
+  const now = new Date(clock.nowMs).toISOString();
+  const baseStamp = Math.max(clock.stamp, clock.nowMs * 1000) + leadMs * 1000;
+  let lastStamp = baseStamp;
+
+  const result = await work(transaction, async (batchWork) => {
+    const source = new PostgresRecordSource(transaction, orgId);
+    const records = new UnitOfWork(orgId, source);
+    await batchWork({ records, now, createId: randomUUID });
+    const changes = await listChanges(records, source);
+    await storeChanges(transaction, orgId, changes, lastStamp);
+    lastStamp += changes.length;
+  });
+  if (lastStamp === baseStamp) {
+    return result;
+  }
+
+  // Otherwise the deferred checks would run at commit, under the lock.
+  await transaction.execute(sql`set constraints all immediate`);
+  const { rowCount } = await transaction
+    .update(orgClocks)
+    .set({ stamp: lastStamp })
+    .where(and(eq(orgClocks.orgId, orgId), lte(orgClocks.stamp, baseStamp)));
+  if (rowCount === 0) {
+    throw new ConcurrentWriteError(
+      `The clock of org ${orgId} passed the reserved stamp ${baseStamp}.`,
+    );
+  }
+  return result;
+}
+
+/**
+ * Commits many batches as one transaction while the org's other writes continue. If that fails, or
+ * takes over `expectedDurationMs` in a busy org, `work` runs again under the org's lock.
+ * `work` must lock the rows that a batch will update before it calls `writeBatch`, and must create
+ * no notification.
+ */
+export async function writeInBatches<Result>(
+  database: Database,
+  orgId: string,
+  expectedDurationMs: number,
+  work: BatchedWork<Result>,
+): Promise<Result> {
+  let attemptCount = 0;
+
+  async function attemptWrite(transaction: Transaction): Promise<Result> {
+    attemptCount += 1;
+    // Two batched writes of one org would invalidate each other.
+    await transaction.execute(
+      sql`select pg_advisory_xact_lock(hashtext('batched write'), hashtext(${orgId}))`,
+    );
+    if (attemptCount === 1) {
+      return writeWithoutLock(transaction, orgId, expectedDurationMs, work);
+    }
+    await lockOrg(transaction, orgId);
+    return work(transaction, (batchWork) => writeRecords(transaction, orgId, batchWork));
+  }
+
+  try {
+    return await runTransaction(database, attemptWrite);
+  } catch (error) {
+    if (error instanceof ConcurrentWriteError) {
+      return runTransaction(database, attemptWrite);
+    }
+    throw error;
+  }
+}
