@@ -27,6 +27,7 @@ const SPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/[º˚*]|deg(ree)?s?|d/gi, '°'],
 ];
 
+const PLAIN_DECIMAL = /^-?\d{1,3}\.\d{1,20}$/;
 const HEMISPHERE_PATTERN = /^([NSEW])? ?([+-])? ?(.*?)(?:[ -]?([NSEW]))?$/;
 const DEGREE_SEPARATOR = '(?: ?° ?|[ :-])';
 const MINUTE_SEPARATOR = "(?: ?' ?|[ :-])";
@@ -76,6 +77,10 @@ function getHemisphereAxis(hemisphere: string | undefined): Axis | null {
 
 /** Reads decimal degrees, degrees-minutes or degrees-minutes-seconds, without a range check. */
 export function parseAngle(text: string): Angle | null {
+  // The fast path, for imports of many rows. Adding 0 turns -0 into 0.
+  if (PLAIN_DECIMAL.test(text)) {
+    return { degrees: Number(text) + 0, axis: null };
+  }
   const match = text.length <= MAX_ANGLE_LENGTH && HEMISPHERE_PATTERN.exec(normalizeSpelling(text));
   if (!match) {
     return null;

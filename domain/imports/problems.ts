@@ -6,6 +6,8 @@ export type ImportProblemCode = keyof typeof englishMessages;
 /** The `row` of a problem that concerns the whole file, and so cannot be skipped. */
 export const WHOLE_FILE_ROW = 0;
 
+const MAX_QUOTED_LENGTH = 60;
+
 /** Problems that the option `acceptUnusualPositions` dismisses. */
 export const UNUSUAL_POSITION_CODES: readonly ImportProblemCode[] = [
   'columns_look_swapped',
@@ -28,4 +30,17 @@ export function buildImportProblem(
   params: MessageParams = {},
 ): ImportProblem {
   return { row, message: interpolateMessage(englishMessages[code], params), code, params };
+}
+
+export function buildFileProblem(code: ImportProblemCode, params?: MessageParams): ImportProblem {
+  return buildImportProblem(WHOLE_FILE_ROW, code, params);
+}
+
+export function isImportProblem(value: object): value is ImportProblem {
+  return 'message' in value;
+}
+
+/** A cell's text, shortened for a message. */
+export function truncateValue(text: string): string {
+  return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
 }

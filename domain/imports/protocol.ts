@@ -66,7 +66,7 @@ export type ImportColumn = {
 };
 
 export type ImportResponse = Readonly<Record<ImportOutcome, number>> & {
-  /** The sites that saving writes or leaves unchanged. A site with a problem is not among them. */
+  /** The sites that saving writes or leaves unchanged. Rows with a problem are left out. */
   readonly sites: readonly ImportedSite[];
   readonly problems: readonly ImportProblem[];
   readonly saved: boolean;
