@@ -6,15 +6,29 @@ import { LogController, fastify, type FastifyInstance } from 'fastify';
 import { accountRoutes } from '@/server/accounts/routes';
 import { requireAuthentication } from '@/server/auth/authentication';
 import { authRoutes } from '@/server/auth/routes';
+import { closeoutRoutes } from '@/server/closeout/routes';
 import type { ServerContext } from '@/server/context';
+import { exportRoutes } from '@/server/exports/routes';
 import { ApiError } from '@/server/http/api-error';
 import { handleError } from '@/server/http/handle-error';
 import { healthRoutes } from '@/server/http/health-routes';
 import { logResponse, serializeError } from '@/server/http/logging';
+import { importRoutes } from '@/server/imports/routes';
 import { photoRoutes } from '@/server/photos/routes';
+import { sasRoutes } from '@/server/sas/routes';
 import { syncRoutes } from '@/server/sync/routes';
 
-const ROUTE_PLUGINS = [healthRoutes, authRoutes, accountRoutes, syncRoutes, photoRoutes];
+const ROUTE_PLUGINS = [
+  healthRoutes,
+  authRoutes,
+  accountRoutes,
+  syncRoutes,
+  photoRoutes,
+  importRoutes,
+  exportRoutes,
+  closeoutRoutes,
+  sasRoutes,
+];
 
 /** Long enough for the largest upload on a slow mobile link. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;

@@ -41,6 +41,13 @@ type RouteCase = {
 
 const createEmail = () => `${randomUUID()}@example.com`;
 
+const OFFICE_ROLES = ['coordinator', 'admin'];
+
+function buildJobFileCase(fileName: string, status: number): RouteCase {
+  const getPath = () => `/jobs/${site.jobId}/${fileName}`;
+  return { roles: OFFICE_ROLES, status, otherOrgStatus: 404, getPath };
+}
+
 const ROUTES: Record<string, RouteCase> = {
   'GET /health': { roles: 'public', status: 200 },
   'POST /auth/login': {
@@ -80,6 +87,16 @@ const ROUTES: Record<string, RouteCase> = {
       buildPhotoForm({ photoId: randomUUID(), parentType: 'asset', parentId: site.assetId }, jpeg),
   },
   'GET /photos/:id': { roles: ROLES, status: 200, otherOrgStatus: 404, getPath: () => photoUrl },
+  'POST /imports/sites': { roles: OFFICE_ROLES, status: 400 },
+  'GET /exports/:fileName': {
+    roles: OFFICE_ROLES,
+    status: 200,
+    getPath: () => '/exports/sites.csv',
+  },
+  'GET /jobs/:id/closeout.json': buildJobFileCase('closeout.json', 200),
+  'GET /jobs/:id/closeout.pdf': buildJobFileCase('closeout.pdf', 200),
+  'GET /jobs/:id/closeout.zip': buildJobFileCase('closeout.zip', 200),
+  'GET /jobs/:id/sas-registration.json': buildJobFileCase('sas-registration.json', 409),
 };
 
 function getExpectedStatus({ roles, status, otherOrgStatus }: RouteCase, caller: string) {

@@ -1,0 +1,149 @@
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@/domain/limits';
+import { buildZip } from '@/test/server/files/support/archives';
+import {
+  DENVER_ROWS,
+  DENVER_SITES,
+  buildCsv,
+  listProblemCodes,
+  pickSiteFields,
+  postImport,
+} from '@/test/server/files/support/site-lists';
+import { startTestServer } from '@/test/support/server';
+import { createTestOrg } from '@/test/support/server-org';
+
+const CLEAN_CSV = buildCsv(...DENVER_ROWS);
+const CSV_WITH_PROBLEM = buildCsv(...DENVER_ROWS, 'DEN-0103,Blank,,');
+
+let server;
+let coordinator;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  ({ coordinator } = await createTestOrg(server));
+});
+afterAll(() => server.stop());
+
+async function pullSites() {
+  return (await coordinator.pullAll()).changes.site.map(pickSiteFields);
+}
+
+describe('POST /imports/sites', () => {
+  it('replies with the counts and the sites', async () => {
+    expect((await postImport(coordinator, CLEAN_CSV)).body).toMatchObject({
+      created: 2,
+      updated: 0,
+      unchanged: 0,
+      sites: DENVER_SITES,
+      problems: [],
+      saved: true,
+    });
+  });
+
+  it('stores each site with a primary candidate', async () => {
+    await postImport(coordinator, CLEAN_CSV);
+    const { site: sites, candidate: candidates } = (await coordinator.pullAll()).changes;
+    expect(sites).toMatchObject(DENVER_SITES);
+    expect(candidates).toMatchObject(
+      sites.map(({ id, plannedLat }) => ({ siteId: id, kind: 'primary', plannedLat })),
+    );
+  });
+
+  it('saves nothing in a dry run', async () => {
+    const { body } = await postImport(coordinator, CLEAN_CSV, { dryRun: true });
+    expect(body).toMatchObject({ created: 2, saved: false });
+    expect(await pullSites()).toEqual([]);
+  });
+
+  it('changes nothing the second time', async () => {
+    await postImport(coordinator, CLEAN_CSV);
+    const { cursor } = await coordinator.pullAll();
+    expect((await postImport(coordinator, CLEAN_CSV)).body.unchanged).toBe(2);
+    expect((await coordinator.pullAll()).cursor).toBe(cursor);
+  });
+
+  it('creates each site once when two imports run together', async () => {
+    const replies = await Promise.all([
+      postImport(coordinator, CLEAN_CSV),
+      postImport(coordinator, CLEAN_CSV),
+    ]);
+    expect(replies.map(({ body }) => body.created).sort()).toEqual([0, 2]);
+  });
+
+  it('moves a site with its primary candidate, and records the change', async () => {
+    await postImport(coordinator, CLEAN_CSV);
+    const { cursor } = await coordinator.pullAll();
+    await postImport(coordinator, buildCsv('00417,Water tank,39.92,-105.0625'));
+    expect((await coordinator.pullAll(cursor)).changes).toMatchObject({
+      site: [{ code: '00417', plannedLat: 39.92 }],
+      candidate: [{ plannedLat: 39.92 }],
+      history: [{ actorId: coordinator.id, previousValues: { plannedLat: 39.9125 } }],
+    });
+  });
+
+  it('saves nothing when a row has a problem', async () => {
+    const reply = await postImport(coordinator, CSV_WITH_PROBLEM);
+    expect(reply).toMatchObject({
+      status: 200,
+      body: { saved: false, problems: [{ row: 4, message: 'Latitude and longitude are blank.' }] },
+    });
+    expect(await pullSites()).toEqual([]);
+  });
+
+  it('leaves out the rows with problems on request', async () => {
+    await postImport(coordinator, CSV_WITH_PROBLEM, { skipProblemRows: true });
+    expect(await pullSites()).toEqual(DENVER_SITES);
+  });
+
+  it('never skips a problem of the whole file', async () => {
+    const { body } = await postImport(coordinator, buildCsv('A-1,,-84.4,33.7'), {
+      skipProblemRows: true,
+    });
+    expect(body.saved).toBe(false);
+  });
+
+  it('applies the chosen columns', async () => {
+    await postImport(coordinator, buildCsv('A-1,,-84.4,33.7'), {
+      columns: { plannedLat: 3, plannedLng: 2 },
+    });
+    expect(await pullSites()).toMatchObject([{ plannedLat: 33.7, plannedLng: -84.4 }]);
+  });
+
+  it.each(['{code:', '{"height":1}', '[1]'])('refuses the columns %s', async (columns) => {
+    expect((await postImport(coordinator, CLEAN_CSV, { columns })).status).toBe(400);
+  });
+
+  it('requires a file', async () => {
+    const form = new FormData();
+    form.append('columns', '{}');
+    expect((await coordinator.post('/imports/sites', form)).body.message).toBe(
+      'file: This is required.',
+    );
+  });
+});
+
+describe('the limits of an import', () => {
+  const repeatMegabytes = (count) => Array(count).fill(' '.repeat(1024 * 1024));
+
+  it.each([
+    ['20 MB', () => Buffer.alloc(MAX_IMPORT_BYTES + 1, 'a')],
+    ['100,000 rows', () => buildCsv('A,,1.5,1.5\n'.repeat(MAX_IMPORT_ROW_COUNT + 1))],
+    ['150 MB', () => buildZip({ 'xl/workbook.xml': repeatMegabytes(151) })],
+    ['4 MB', () => buildZip({ 'doc.kml': ['<kml><Placemark>', ...repeatMegabytes(5)] })],
+    ['100 levels', () => `<kml>${'<Folder>'.repeat(100)}`],
+  ])('name %s in a 413', async (limit, buildFile) => {
+    const { status, body } = await postImport(coordinator, await buildFile());
+    expect([status, body.message]).toEqual([413, expect.stringContaining(limit)]);
+  });
+
+  it('hold for an archive that understates its size', async () => {
+    const kmz = await buildZip({ 'doc.kml': repeatMegabytes(2) });
+    const uncompressedSizeOffset = kmz.lastIndexOf('PK\x01\x02') + 24;
+    kmz.writeUInt32LE(1000, uncompressedSizeOffset);
+    expect(listProblemCodes((await postImport(coordinator, kmz)).body)).toEqual([
+      [0, 'damaged_file'],
+    ]);
+  });
+});
