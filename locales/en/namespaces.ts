@@ -4,6 +4,7 @@ import auth from '@/locales/en/auth.json';
 import capture from '@/locales/en/capture.json';
 import cbrs from '@/locales/en/cbrs.json';
 import common from '@/locales/en/common.json';
+import history from '@/locales/en/history.json';
 import importProblems from '@/locales/en/import-problems.json';
 import jobs from '@/locales/en/jobs.json';
 import labels from '@/locales/en/labels.json';
@@ -27,6 +28,7 @@ export const ENGLISH_NAMESPACES = {
   capture,
   cbrs,
   common,
+  history,
   importProblems,
   jobs,
   labels,

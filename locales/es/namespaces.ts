@@ -4,6 +4,7 @@ import auth from '@/locales/es/auth.json';
 import capture from '@/locales/es/capture.json';
 import cbrs from '@/locales/es/cbrs.json';
 import common from '@/locales/es/common.json';
+import history from '@/locales/es/history.json';
 import importProblems from '@/locales/es/import-problems.json';
 import jobs from '@/locales/es/jobs.json';
 import labels from '@/locales/es/labels.json';
@@ -27,6 +28,7 @@ export const SPANISH_NAMESPACES = {
   capture,
   cbrs,
   common,
+  history,
   importProblems,
   jobs,
   labels,
