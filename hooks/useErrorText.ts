@@ -3,6 +3,16 @@ import type { Problem } from '@/domain/problems';
 import { RuleError } from '@/domain/rules/rule-error';
 import { ApiError } from '@/services/api/api-error';
 
+const DESCRIBED_API_CODES = [
+  'email_taken',
+  'forbidden',
+  'invalid_code',
+  'invalid_credentials',
+  'not_authorized',
+  'too_many_requests',
+  'wrong_password',
+] as const;
+
 type ErrorText = {
   readonly describeProblems: (problems: readonly Problem[]) => string;
   readonly describeError: (error: unknown) => string;
@@ -27,13 +37,7 @@ export function useErrorText(): ErrorText {
     if (error.kind === 'unreachable') {
       return t('errors.unreachable');
     }
-    if (error.code === 'not_authorized') {
-      return t('errors.notAuthorized');
-    }
-    if (error.status === 403) {
-      return t('rules:forbidden');
-    }
-    return t(error.status === 429 ? 'errors.tooManyAttempts' : 'errors.server');
+    return t(`errors.${DESCRIBED_API_CODES.find((code) => code === error.code) ?? 'server'}`);
   }
 
   return { describeProblems, describeError };

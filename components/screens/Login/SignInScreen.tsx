@@ -1,59 +1,43 @@
-import { useState, type ReactElement } from 'react';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { Button } from '@/components/Button/Button';
+import { ButtonRow } from '@/components/Button/ButtonRow';
 import { Controlled } from '@/components/Input/Controlled';
+import { EmailField } from '@/components/Input/EmailField';
 import { PasswordField } from '@/components/Input/PasswordField';
-import { TextField } from '@/components/Input/TextField';
 import { AuthCard } from '@/components/screens/Login/AuthCard';
 import { Banner } from '@/components/Status/Banner';
-import { emailSchema } from '@/domain/records/user';
+import { loginSchema } from '@/domain/accounts/requests';
+import { useAuthAction } from '@/hooks/forms/useAuthAction';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
-import { useAction } from '@/hooks/useAction';
 import { useAuth } from '@/hooks/useAuth';
-import { useErrorText } from '@/hooks/useErrorText';
-import { ApiError } from '@/services/api/api-error';
-
-const credentialsSchema = z.object({ email: emailSchema, password: z.string().min(1) });
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
+  const router = useRouter();
   const { signIn, signOutReason } = useAuth();
-  const { describeError } = useErrorText();
-  const [failure, setFailure] = useState<string | null>(null);
-  const { control, submitForm, setFocus } = useSchemaForm({
-    schema: credentialsSchema,
+  const { control, submitForm, setFocus, getValues } = useSchemaForm({
+    schema: loginSchema,
     defaultValues: { email: '', password: '' },
   });
+  const { runAction, isRunning, failure } = useAuthAction(() =>
+    submitForm(({ email, password }) => signIn(email, password)),
+  );
 
-  const { runAction: submitCredentials, isRunning } = useAction(async () => {
-    setFailure(null);
-    try {
-      await submitForm(({ email, password }) => signIn(email, password));
-    } catch (error) {
-      const isWrongCredentials = error instanceof ApiError && error.status === 401;
-      setFailure(isWrongCredentials ? t('wrongCredentials') : describeError(error));
-    }
-  });
+  function openWithEmail(pathname: string): void {
+    router.navigate({ pathname, params: { email: getValues('email') } });
+  }
 
   const signOutMessage =
     signOutReason &&
-    t(signOutReason === 'expired' ? 'sessionExpired' : 'common:errors.notAuthorized');
+    t(signOutReason === 'expired' ? 'sessionExpired' : 'common:errors.not_authorized');
   const message = failure ?? signOutMessage;
   return (
     <AuthCard title={t('common:appName')} subtitle={t('tagline')}>
       <Controlled control={control} name="email">
         {(input) => (
-          <TextField
-            {...input}
-            label={t('email')}
-            inputMode="email"
-            autoComplete="username"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="next"
-            onSubmitEditing={() => setFocus('password')}
-          />
+          <EmailField {...input} enterKeyHint="next" onSubmitEditing={() => setFocus('password')} />
         )}
       </Controlled>
       <Controlled control={control} name="password">
@@ -63,12 +47,24 @@ export function SignInScreen(): ReactElement {
             label={t('password')}
             autoComplete="current-password"
             enterKeyHint="go"
-            onSubmitEditing={submitCredentials}
+            onSubmitEditing={runAction}
           />
         )}
       </Controlled>
       {!!message && <Banner tone="error" title={message} />}
-      <Button variant="accent" label={t('signIn')} isBusy={isRunning} onPress={submitCredentials} />
+      <Button variant="accent" label={t('signIn')} isBusy={isRunning} onPress={runAction} />
+      <ButtonRow>
+        <Button
+          variant="link"
+          label={t('forgotPassword.link')}
+          onPress={() => openWithEmail('/forgot-password')}
+        />
+        <Button
+          variant="link"
+          label={t('setPassword.link')}
+          onPress={() => openWithEmail('/set-password')}
+        />
+      </ButtonRow>
     </AuthCard>
   );
 }
