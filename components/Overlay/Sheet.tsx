@@ -21,6 +21,8 @@ type SheetProps = {
   readonly onClose: () => void;
   /** Set for a sheet with a text input, so that the input is clear of the keyboard. */
   readonly isFullHeight?: boolean;
+  /** False leaves the screen behind the sheet visible and touchable. */
+  readonly isModal?: boolean;
   readonly children: ReactNode;
 };
 
@@ -53,7 +55,13 @@ function SheetHandle(): ReactElement {
  * A bottom sheet, open while it is mounted. Its content renders at the app's root, outside the
  * screen's navigation context.
  */
-export function Sheet({ title, onClose, isFullHeight, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  isFullHeight,
+  isModal = true,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -75,7 +83,7 @@ export function Sheet({ title, onClose, isFullHeight, children }: SheetProps): R
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       topInset={insets.top + TOUCH_TARGET}
-      backdropComponent={SheetBackdrop}
+      backdropComponent={isModal ? SheetBackdrop : undefined}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       accessible={false}
@@ -86,7 +94,7 @@ export function Sheet({ title, onClose, isFullHeight, children }: SheetProps): R
       <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
         <View
           role="dialog"
-          aria-modal
+          aria-modal={isModal}
           aria-label={title}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
