@@ -6,13 +6,18 @@ import { createTemporaryDirectory, runExpoCommand } from '@/scripts/expo-cli';
 
 type PlatformFiles = { bundle: string; assets: { path: string; ext: string }[] };
 
-const EXPECTED_FONTS = [
+const APP_FONTS = [
   'Inter_400Regular',
   'Inter_600SemiBold',
   'Inter_800ExtraBold',
   'Ionicons',
   'JetBrainsMono_500Medium',
 ];
+const EXPECTED_FONTS = {
+  ios: APP_FONTS,
+  // On Android, expo-router always imports this font for its native tabs.
+  android: [...APP_FONTS, 'MaterialSymbols_400Regular'],
+};
 const EXCLUDED_SOURCE_PATTERN = /^\/(dev|test|server)\/|\.spec\.tsx?$/;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -69,11 +74,11 @@ for (const platform of ['android', 'ios'] as const) {
       );
     });
 
-    it('contains only the fonts that the app uses', () => {
+    it('contains only the expected fonts', () => {
       const fontNames = assets
         .filter(({ ext }) => ext === 'ttf' || ext === 'otf')
         .map((asset) => assetsByHash[path.basename(asset.path)]?.name);
-      assert.deepEqual(fontNames.sort(), EXPECTED_FONTS);
+      assert.deepEqual(fontNames.sort(), EXPECTED_FONTS[platform]);
     });
   });
 }
