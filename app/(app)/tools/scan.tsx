@@ -1,0 +1,1 @@
+export { ScanToolScreen as default } from '@/components/screens/Scan/ScanToolScreen';
