@@ -1,0 +1,7 @@
+import { toCalendarDate } from '@/utils/to-calendar-date';
+import { useClock } from './useClock';
+
+/** The calendar date in the phone's time zone. */
+export function useToday(): string {
+  return useClock((now) => toCalendarDate(new Date(now)));
+}

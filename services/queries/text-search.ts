@@ -1,0 +1,27 @@
+import { and, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { MAX_IDENTIFIER_LENGTH } from '@/domain/limits';
+
+const EQUIVALENT_LETTERS = ['aáàâäã', 'cç', 'eéèêë', 'iíìîï', 'nñ', 'oóòôöõ', 'uúùûü'];
+const LETTER_OR_WILDCARD = /[\p{L}*?[]/gu;
+
+/** GLOB with a character class for each letter, because LIKE ignores case only in ASCII. */
+function buildGlobPattern(lowerCaseWord: string): string {
+  const pattern = lowerCaseWord.replace(LETTER_OR_WILDCARD, (character) => {
+    const variants = EQUIVALENT_LETTERS.find((letters) => letters.includes(character)) ?? character;
+    return `[${variants}${variants.toUpperCase()}]`;
+  });
+  return `*${pattern}*`;
+}
+
+/**
+ * The condition that each word of `search` occurs literally in one of `columns`, ignoring case and
+ * accents. Undefined for a blank search.
+ */
+export function matchesSearch(columns: readonly SQLWrapper[], search = ''): SQL | undefined {
+  const words = search.slice(0, MAX_IDENTIFIER_LENGTH).toLowerCase().match(/\S+/g) ?? [];
+  return and(
+    ...words
+      .map(buildGlobPattern)
+      .map((pattern) => or(...columns.map((column) => sql`${column} glob ${pattern}`))),
+  );
+}
