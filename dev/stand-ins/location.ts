@@ -15,13 +15,14 @@ export const browserLocation: LocationService = {
     if (getDeviceState().permissions.location !== 'granted') {
       throw new Error('watchPosition requires the location permission');
     }
+    const cachedTimestampMs = Date.now() - CACHED_FIX_AGE_MS;
     return sampleSensor((state) => {
       if (!state.position || state.gpsMode === 'none' || !state.isLocationEnabled) return;
       listener({
         lat: state.position.lat,
         lng: state.position.lng,
         accuracyM: state.isApproximate ? APPROXIMATE_ACCURACY_M : state.gpsAccuracyM,
-        timestampMs: Date.now() - (state.gpsMode === 'cached' ? CACHED_FIX_AGE_MS : 0),
+        timestampMs: state.gpsMode === 'cached' ? cachedTimestampMs : Date.now(),
         isMocked: state.isMocked,
       });
     });
