@@ -1,0 +1,44 @@
+import type { PhotoParent } from '@/domain/photos/pending-photo';
+import type { PhotoCategory } from '@/domain/records/photo';
+import type { Db } from '@/services/database/local-database';
+import { findLocalValue, putLocalValue } from '@/services/database/local-values';
+import type { GalleryService } from '@/services/device/gallery';
+import type { PhotoLibrary } from '@/services/photos/photo-library';
+import { settleAll } from '@/utils/settle-all';
+
+const CAPTURE_TARGET_KEY = 'captureTarget';
+
+export type CaptureTarget = { readonly parent: PhotoParent; readonly category?: PhotoCategory };
+
+/** Keeps `target` in the database while `capture` runs, in case the system ends the app. */
+export async function runWithCaptureTarget(
+  db: Db,
+  target: CaptureTarget,
+  capture: () => Promise<unknown>,
+): Promise<void> {
+  await putLocalValue(db, CAPTURE_TARGET_KEY, target);
+  try {
+    await capture();
+  } finally {
+    await putLocalValue(db, CAPTURE_TARGET_KEY, null);
+  }
+}
+
+/** Saves the images of a capture during which the app ended. Returns its parent, if there was one. */
+export async function recoverInterruptedCapture(
+  db: Db,
+  photos: PhotoLibrary,
+  gallery: GalleryService,
+): Promise<PhotoParent | null> {
+  const target = await findLocalValue<CaptureTarget>(db, CAPTURE_TARGET_KEY);
+  if (!target) {
+    return null;
+  }
+  await putLocalValue(db, CAPTURE_TARGET_KEY, null);
+  const { parent, category } = target;
+  const uris = await gallery.takePendingImages();
+  await settleAll(
+    uris.map((sourceUri) => photos.addPhoto({ ...parent, category, sourceUri, source: 'gallery' })),
+  );
+  return parent;
+}
