@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { ScreenStack } from '@/components/App/ScreenStack';
 import { PositionRequestHost } from '@/components/Location/PositionRequestHost';
 import { isOfficeRole } from '@/domain/records/user';
+import { usePushNotifications } from '@/hooks/notifications/usePushNotifications';
 import { useSession } from '@/hooks/useSession';
 
 export function SignedInLayout(): ReactElement {
   const { user } = useSession();
+  usePushNotifications();
   return (
     <>
       <ScreenStack>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/Button/IconButton';
 import { useUnreadCount } from '@/hooks/notifications/useUnreadCount';
 
-export function InboxButton(): ReactElement {
+export function InboxButton({ isFloating }: { readonly isFloating?: boolean }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const count = useUnreadCount();
@@ -12,6 +12,7 @@ export function InboxButton(): ReactElement {
     <IconButton
       icon="notifications-outline"
       label={t('inbox', { count })}
+      variant={isFloating ? 'floating' : 'plain'}
       badgeCount={count}
       onPress={() => router.navigate('/inbox')}
     />

@@ -1,0 +1,1 @@
+export { PointPickerScreen as default } from '@/components/screens/Map/PointPickerScreen';
