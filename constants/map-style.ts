@@ -25,10 +25,12 @@ export const MAP_LAYER_ICONS: Record<MapLayer, IconName> = {
   violation: 'warning-outline',
 };
 
+export const NO_JOB_APPEARANCE: Appearance = { fill: 'grey', icon: 'business' };
+
 export function getPinAppearance({ layer, variant }: PinKind): Appearance {
   switch (layer) {
     case 'site':
-      return variant ? JOB_STATUS_APPEARANCES[variant] : { fill: 'grey', icon: 'business' };
+      return variant ? JOB_STATUS_APPEARANCES[variant] : NO_JOB_APPEARANCE;
     case 'candidate':
       return { fill: 'teal', icon: variant === 'primary' ? 'flag' : 'flag-outline' };
     case 'asset':

@@ -17,23 +17,20 @@ import { getZoom, toViewport, type Size } from '@/domain/map/viewport';
 import type { SiteOverlay } from '@/hooks/map/useSiteOverlay';
 import type { MapHandle } from '@/services/device/map';
 
-export type PinSelection = {
-  /** The pin that the marker was drawn as. Null for a cluster whose pins share one spot. */
-  readonly pin: MapPin | null;
-  readonly otherPins: readonly MapPin[];
-};
-
-type ClusteredMapProps = {
+export type ClusteredMapProps = {
   readonly mapRef: RefObject<MapHandle | null>;
   readonly indexes: readonly PinIndex<MapPin>[];
   readonly initialRegion: Region;
-  readonly onSelect: (selection: PinSelection) => void;
-  readonly onDeselect?: () => void;
+  /** `markerPins` holds `pin` and the others that its marker stands for. */
+  readonly onSelectPin: (pin: MapPin, markerPins: readonly MapPin[]) => void;
+  /** Called for a cluster that zooming cannot separate. */
+  readonly onListPins: (pins: readonly MapPin[]) => void;
+  readonly onDeselect: () => void;
   readonly selectedPinId?: string;
   readonly position?: Point | null;
   readonly overlay?: SiteOverlay | null;
   /** Renders over the map, for the current view. */
-  readonly renderNotice?: (center: Point, zoom: number) => ReactNode;
+  readonly renderControls?: (center: Point, zoom: number) => ReactNode;
 };
 
 /** A map that mounts a marker for each cluster in view. Fills its parent. */
@@ -41,12 +38,13 @@ export function ClusteredMap({
   mapRef,
   indexes,
   initialRegion,
-  onSelect,
+  onSelectPin,
+  onListPins,
   onDeselect,
   selectedPinId,
   position,
   overlay,
-  renderNotice,
+  renderControls,
 }: ClusteredMapProps): ReactElement {
   const { t } = useTranslation('map');
   const [region, setRegion] = useState(initialRegion);
@@ -70,11 +68,15 @@ export function ClusteredMap({
 
   function handleClusterPress(cluster: Cluster<MapPin>): void {
     const pin = findRepresentativePin(cluster);
-    const expansionRegion = !pin && viewport && findExpansionRegion(cluster, viewport);
+    if (pin) {
+      onSelectPin(pin, listClusterPins(cluster));
+      return;
+    }
+    const expansionRegion = viewport && findExpansionRegion(cluster, viewport);
     if (expansionRegion) {
       mapRef.current?.moveTo(expansionRegion);
     } else {
-      onSelect({ pin, otherPins: listClusterPins(cluster).filter((member) => member !== pin) });
+      onListPins(listClusterPins(cluster));
     }
   }
 
@@ -93,7 +95,7 @@ export function ClusteredMap({
         onRegionChange={setRegion}
         onPress={onDeselect}
       />
-      {viewport && renderNotice?.(region, getZoom(viewport))}
+      {viewport && renderControls?.(region, getZoom(viewport))}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ClusteredMap, type PinSelection } from '@/components/Map/ClusteredMap';
+import { ClusteredMap } from '@/components/Map/ClusteredMap';
 import { MapCard } from '@/components/Map/MapCard';
 import { MapNotice } from '@/components/Map/MapNotice';
 import { SPACING } from '@/constants/theme';
@@ -18,7 +18,7 @@ type PointsMapProps = { readonly points: readonly (Point & { readonly name: stri
 /** A small clustered map of sites that are not saved yet. A tap on a pin shows its name. */
 export function PointsMap({ points }: PointsMapProps): ReactElement {
   const mapRef = useRef<MapHandle>(null);
-  const [selection, setSelection] = useState<PinSelection | null>(null);
+  const [selectedPins, setSelectedPins] = useState<readonly MapPin[]>([]);
   const region = useMemo(() => fitRegion(points, OVERVIEW_RADIUS_M), [points]);
   const indexes = useMemo(() => {
     const pins = points.map(({ lat, lng, name }, index): MapPin => {
@@ -26,12 +26,10 @@ export function PointsMap({ points }: PointsMapProps): ReactElement {
     });
     return [new PinIndex(pins)];
   }, [points]);
-  const selectedNames =
-    selection?.pin?.name ??
-    selection?.otherPins
-      .slice(0, MAX_SHOWN_NAME_COUNT)
-      .map(({ name }) => name)
-      .join(', ');
+  const selectedNames = selectedPins
+    .slice(0, MAX_SHOWN_NAME_COUNT)
+    .map(({ name }) => name)
+    .join(', ');
   return (
     <MapCard center={region} height={HEIGHT}>
       <ClusteredMap
@@ -39,9 +37,10 @@ export function PointsMap({ points }: PointsMapProps): ReactElement {
         mapRef={mapRef}
         indexes={indexes}
         initialRegion={region}
-        selectedPinId={selection?.pin?.id}
-        onSelect={setSelection}
-        onDeselect={() => setSelection(null)}
+        selectedPinId={selectedPins[0]?.id}
+        onSelectPin={(pin) => setSelectedPins([pin])}
+        onListPins={setSelectedPins}
+        onDeselect={() => setSelectedPins([])}
       />
       {!!selectedNames && (
         <View style={styles.notice}>

@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { Point } from '@/domain/geo/point';
 import { MAX_DOWNLOAD_ZOOM } from '@/domain/map/tiles';
+import { TILE_CACHE_KEY } from '@/hooks/map/useTileCache';
 import { useTileSource } from '@/hooks/map/useTileSource';
 import { useDevice } from '@/hooks/useDevice';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
@@ -18,7 +19,7 @@ export function useMapAvailability(
   const isOnline = useSyncStatus((status) => status.isOnline);
   const cachePath = useTileSource()?.cachePath;
   const { data: hasTiles, isError } = useQuery({
-    queryKey: ['hasCachedTiles', cachePath, point?.lat, point?.lng, zoom],
+    queryKey: [TILE_CACHE_KEY, cachePath, point?.lat, point?.lng, zoom],
     async queryFn() {
       if (!cachePath) {
         return false;

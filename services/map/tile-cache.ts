@@ -4,6 +4,8 @@ import type { FileService } from '@/services/device/files';
 import type { MapTiles } from '@/services/device/map';
 import { getUserDirectory } from '@/services/photos/photo-paths';
 
+export const MAX_TILE_CACHE_BYTES = 250_000_000;
+
 const MAX_DIRECTORY_NAME_LENGTH = 200;
 
 export type TileSource = Omit<MapTiles, 'isOffline'>;

@@ -53,8 +53,8 @@ function readPinPage(db: Db, layer: MapLayer, cursor: number): Promise<PinPage> 
 }
 
 /**
- * All pins of `layer`, read in pages so that rendering and other queries run in between. After an
- * abort of `signal` the result is incomplete.
+ * All pins of `layer`, read in pages so that rendering and other queries run in between. An abort
+ * of `signal` stops the reads, and gives no pins.
  */
 export async function loadPins(db: Db, layer: MapLayer, signal?: AbortSignal): Promise<MapPin[]> {
   const pins: MapPin[] = [];
@@ -64,5 +64,5 @@ export async function loadPins(db: Db, layer: MapLayer, signal?: AbortSignal): P
     pins.push(...JSON.parse(pinsJson));
     cursor = lastCursor;
   }
-  return pins;
+  return signal?.aborted ? [] : pins;
 }

@@ -17,7 +17,7 @@ export function LocateButton({ mapRef, position }: LocateButtonProps): ReactElem
   const { t } = useTranslation('map');
 
   async function showPosition(): Promise<void> {
-    const point = position ?? (await requestPosition({}));
+    const point = position ?? (await requestPosition());
     if (point) {
       mapRef.current?.moveTo(fitRegion([point], POSITION_RADIUS_M));
     }

@@ -100,7 +100,7 @@ export function PointPickerScreen(): ReactElement | null {
           <Button
             icon="locate"
             label={t('picker.usePosition')}
-            onPress={async () => completePick(await requestPosition({}))}
+            onPress={async () => completePick(await requestPosition())}
           />
         }
       >

@@ -1,0 +1,1 @@
+export { NearbySitesScreen as default } from '@/components/screens/Map/NearbySitesScreen';

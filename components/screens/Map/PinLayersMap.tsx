@@ -1,0 +1,82 @@
+import { router, useIsFocused } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ClusteredMap, type ClusteredMapProps } from '@/components/Map/ClusteredMap';
+import { PinListSheet } from '@/components/screens/Map/PinListSheet';
+import { PinPreviewSheet } from '@/components/screens/Map/PinPreviewSheet';
+import type { MapPin } from '@/domain/map/map-pin';
+import { tagRecord } from '@/domain/records/entities';
+import { fitRegion } from '@/domain/map/viewport';
+import { usePinRecord } from '@/hooks/map/usePinRecord';
+import { useSiteOverlay } from '@/hooks/map/useSiteOverlay';
+import { useRecord } from '@/hooks/useRecord';
+import { useSession } from '@/hooks/useSession';
+import { getRecordRoute } from '@/utils/get-record-route';
+
+const PIN_ZOOM_RADIUS_M = 40;
+const ZOOM_PADDING_FACTOR = 1.15;
+
+type Selection = { readonly pin: MapPin; readonly markerPins: readonly MapPin[] };
+
+type PinLayersMapProps = Pick<
+  ClusteredMapProps,
+  'mapRef' | 'indexes' | 'initialRegion' | 'position' | 'renderControls'
+>;
+
+/** The clustered map with a selection: the pin's preview, and its site's geofence and lines. */
+export function PinLayersMap(props: PinLayersMapProps): ReactElement {
+  const { store } = useSession();
+  const isFocused = useIsFocused();
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const [listedPins, setListedPins] = useState<readonly MapPin[] | null>(null);
+  const selected = usePinRecord(selection?.pin ?? null);
+  const siteId = selected?.entity === 'site' ? selected.record.id : selected?.record.siteId;
+  const overlay = useSiteOverlay(useRecord('site', siteId).data);
+
+  function selectPin(pin: MapPin, markerPins: readonly MapPin[]): void {
+    setSelection({ pin, markerPins });
+    setIsPreviewOpen(true);
+  }
+
+  function zoomToPin(pin: MapPin): void {
+    const radiusM = pin.layer === 'site' && overlay ? overlay.geofence.radiusM : PIN_ZOOM_RADIUS_M;
+    props.mapRef.current?.moveTo(fitRegion([pin], radiusM, ZOOM_PADDING_FACTOR));
+    setIsPreviewOpen(false);
+  }
+
+  async function openRecord({ layer, id }: MapPin): Promise<void> {
+    const record = await store.findRecord(layer, id);
+    setIsPreviewOpen(false);
+    setListedPins(null);
+    if (record) {
+      router.navigate(getRecordRoute(tagRecord(layer, record)));
+    }
+  }
+
+  return (
+    <>
+      <ClusteredMap
+        {...props}
+        overlay={overlay}
+        selectedPinId={selection?.pin.id}
+        onSelectPin={selectPin}
+        onListPins={setListedPins}
+        onDeselect={() => setSelection(null)}
+      />
+      {isFocused && isPreviewOpen && selection && (
+        <PinPreviewSheet
+          pin={selection.pin}
+          extraCount={selection.markerPins.length - 1}
+          position={props.position ?? null}
+          onOpen={() => openRecord(selection.pin)}
+          onZoom={() => zoomToPin(selection.pin)}
+          onListPins={() => setListedPins(selection.markerPins)}
+          onClose={() => setIsPreviewOpen(false)}
+        />
+      )}
+      {isFocused && listedPins && (
+        <PinListSheet pins={listedPins} onOpen={openRecord} onClose={() => setListedPins(null)} />
+      )}
+    </>
+  );
+}
