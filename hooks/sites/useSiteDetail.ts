@@ -1,0 +1,12 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { JOB_LIST_ENTITIES } from '@/services/queries/jobs';
+import { findSiteDetail, type SiteDetail } from '@/services/queries/site-detail';
+
+export function useSiteDetail(siteId: string): UseQueryResult<SiteDetail | null> {
+  return useLocalQuery({
+    key: ['siteDetail', siteId],
+    entities: [...JOB_LIST_ENTITIES, 'candidate', 'surveyResponse'],
+    query: (db) => findSiteDetail(db, siteId),
+  });
+}
