@@ -17,7 +17,11 @@ type RecordEditorLoaderProps<Entity extends EntityName> = {
  * Reads the record once for each mount. An editor that saves its differences from this snapshot
  * does not undo changes to other fields that sync delivers while it is open.
  */
-export function RecordEditorLoader<Entity extends EntityName>({ entity, id, children }: RecordEditorLoaderProps<Entity>): ReactNode {
+export function RecordEditorLoader<Entity extends EntityName>({
+  entity,
+  id,
+  children,
+}: RecordEditorLoaderProps<Entity>): ReactNode {
   const { t } = useTranslation('labels');
   const entityName: EntityName = entity;
   const query = useLocalQuery({

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { DIGITS_AND_MARKS_KEYBOARD } from '@/components/Input/LengthField';
 import { NumberField } from '@/components/Input/NumberField';
 import type { TextFieldProps } from '@/components/Input/TextField';
-import { parseCoordinate, splitCoordinatePair, type CoordinateTexts } from '@/domain/geo/parse-coordinate';
+import {
+  parseCoordinate,
+  splitCoordinatePair,
+  type CoordinateTexts,
+} from '@/domain/geo/parse-coordinate';
 import { formatCoordinate } from '@/domain/sites/planned-point-form';
 
 type CoordinateFieldProps = Omit<TextFieldProps, 'label'> & {
@@ -12,7 +16,13 @@ type CoordinateFieldProps = Omit<TextFieldProps, 'label'> & {
   readonly onPair: (texts: CoordinateTexts) => void;
 };
 
-export function CoordinateField({ axis, onPair, onChange, onBlur, ...props }: CoordinateFieldProps): ReactElement {
+export function CoordinateField({
+  axis,
+  onPair,
+  onChange,
+  onBlur,
+  ...props
+}: CoordinateFieldProps): ReactElement {
   const { t } = useTranslation('location');
   const coordinate = parseCoordinate(props.value, axis);
   const isConverted = coordinate.isValid && coordinate.value !== Number(props.value);
@@ -44,7 +54,9 @@ export function CoordinateField({ axis, onPair, onChange, onBlur, ...props }: Co
       isMono
       label={t(`planned.${axis}`)}
       keyboardType={DIGITS_AND_MARKS_KEYBOARD}
-      hint={isConverted ? t('planned.readsAs', { degrees: formatCoordinate(coordinate.value) }) : null}
+      hint={
+        isConverted ? t('planned.readsAs', { degrees: formatCoordinate(coordinate.value) }) : null
+      }
       onChange={handleChange}
       onBlur={handleBlur}
     />

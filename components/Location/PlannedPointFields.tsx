@@ -32,7 +32,9 @@ export function PlannedPointFields({ site }: { readonly site: Site | null }): Re
 
   async function pickOnMap(): Promise<void> {
     const point = parsePoint({ lat: getValues('plannedLat'), lng: getValues('plannedLng') });
-    setPoint(await pointPickerRoute.open({ initialPoint: point.isValid ? point.value : null, site }));
+    setPoint(
+      await pointPickerRoute.open({ initialPoint: point.isValid ? point.value : null, site }),
+    );
   }
 
   return (

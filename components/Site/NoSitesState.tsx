@@ -11,12 +11,23 @@ export function NoSitesState(): ReactElement {
   const { t } = useTranslation('sites');
   const { user } = useSession();
   if (!isOfficeRole(user.role)) {
-    return <EmptyState icon="business-outline" title={t('empty.title')} message={t('empty.message')} />;
+    return (
+      <EmptyState icon="business-outline" title={t('empty.title')} message={t('empty.message')} />
+    );
   }
   return (
     <EmptyState icon="business-outline" title={t('empty.title')} message={t('empty.officeMessage')}>
-      <Button icon="add" label={t('newSite')} onPress={() => router.navigate('/office/site-editor')} />
-      <Button variant="secondary" icon="document-attach-outline" label={t('importSites')} onPress={() => router.navigate('/office/import')} />
+      <Button
+        icon="add"
+        label={t('newSite')}
+        onPress={() => router.navigate('/office/site-editor')}
+      />
+      <Button
+        variant="secondary"
+        icon="document-attach-outline"
+        label={t('importSites')}
+        onPress={() => router.navigate('/office/import')}
+      />
     </EmptyState>
   );
 }

@@ -27,9 +27,16 @@ export function FirstSyncBanner(): ReactElement | null {
       tone="warning"
       icon="cloud-download"
       title={t('firstSync.pausedTitle')}
-      message={t(lastError === 'storage' ? 'common:syncOutcome.storage' : 'firstSync.pausedMessage')}
+      message={t(
+        lastError === 'storage' ? 'common:syncOutcome.storage' : 'firstSync.pausedMessage',
+      )}
     >
-      <Button variant="secondary" label={t('common:retry')} isBusy={isRunning} onPress={runAction} />
+      <Button
+        variant="secondary"
+        label={t('common:retry')}
+        isBusy={isRunning}
+        onPress={runAction}
+      />
     </Banner>
   );
 }

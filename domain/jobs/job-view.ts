@@ -1,4 +1,9 @@
-import { JOB_STATUSES, OPEN_JOB_STATUSES, type JobStatus, type JobType } from '@/domain/records/job';
+import {
+  JOB_STATUSES,
+  OPEN_JOB_STATUSES,
+  type JobStatus,
+  type JobType,
+} from '@/domain/records/job';
 
 export const STATUS_GROUPS = ['open', 'submitted', 'closed', 'all'] as const;
 type StatusGroup = (typeof STATUS_GROUPS)[number];

@@ -3,7 +3,11 @@ import type { GpsFix } from '@/domain/geo/gps-fix';
 import { candidateSchema, PRIMARY_LABEL, type Candidate } from '@/domain/records/candidate';
 import { listFreeLabels } from '@/domain/rules/candidate';
 import { buildCreate, buildUpdate, type Write } from '@/domain/sync/write';
-import { plannedPointFormSchema, toPlannedPointTexts, type PlannedPointTexts } from './planned-point-form';
+import {
+  plannedPointFormSchema,
+  toPlannedPointTexts,
+  type PlannedPointTexts,
+} from './planned-point-form';
 
 const surveyedLocationSchema = candidateSchema.pick({
   surveyedLat: true,
@@ -36,7 +40,10 @@ type CandidateEdit = {
 };
 
 /** A primary has no other choice: it becomes an alternate when another candidate is promoted. */
-export function listLabelChoices(candidate: Candidate | null, candidates: readonly Candidate[]): string[] {
+export function listLabelChoices(
+  candidate: Candidate | null,
+  candidates: readonly Candidate[],
+): string[] {
   const siblings = candidates.filter(({ id }) => id !== candidate?.id);
   return [PRIMARY_LABEL, ...(candidate?.kind === 'primary' ? [] : listFreeLabels(siblings))];
 }
@@ -49,7 +56,10 @@ function getInitialLabel(candidate: Candidate | null, candidates: readonly Candi
   return candidate.kind === 'primary' ? PRIMARY_LABEL : candidate.label;
 }
 
-export function toCandidateFormValues(candidate: Candidate | null, candidates: readonly Candidate[]): CandidateFormValues {
+export function toCandidateFormValues(
+  candidate: Candidate | null,
+  candidates: readonly Candidate[],
+): CandidateFormValues {
   return {
     ...toPlannedPointTexts(candidate),
     label: getInitialLabel(candidate, candidates),
@@ -58,7 +68,13 @@ export function toCandidateFormValues(candidate: Candidate | null, candidates: r
 }
 
 export function toSurveyedLocation(fix: GpsFix, surveyedAt: string): SurveyedLocation {
-  return { surveyedLat: fix.lat, surveyedLng: fix.lng, gpsAccuracyM: fix.accuracyM, gpsMocked: fix.isMocked, surveyedAt };
+  return {
+    surveyedLat: fix.lat,
+    surveyedLng: fix.lng,
+    gpsAccuracyM: fix.accuracyM,
+    gpsMocked: fix.isMocked,
+    surveyedAt,
+  };
 }
 
 /** One group, in which the current primary takes `freedLabel` from the promoted alternate. */

@@ -21,6 +21,11 @@ export function toCoordinateTexts({ lat, lng }: Point): CoordinateTexts {
 }
 
 /** Not rounded, so that saving other fields does not move the point. */
-export function toPlannedPointTexts(record: z.output<typeof plannedPointFormSchema> | null): PlannedPointTexts {
-  return { plannedLat: String(record?.plannedLat ?? ''), plannedLng: String(record?.plannedLng ?? '') };
+export function toPlannedPointTexts(
+  record: z.output<typeof plannedPointFormSchema> | null,
+): PlannedPointTexts {
+  return {
+    plannedLat: String(record?.plannedLat ?? ''),
+    plannedLng: String(record?.plannedLng ?? ''),
+  };
 }

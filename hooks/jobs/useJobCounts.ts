@@ -6,7 +6,9 @@ import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useToday } from '@/hooks/useToday';
 import { countJobs } from '@/services/queries/jobs';
 
-export type JobCounts = Readonly<Record<'all' | 'open' | 'overdue' | 'returned' | 'submitted', number>>;
+export type JobCounts = Readonly<
+  Record<'all' | 'open' | 'overdue' | 'returned' | 'submitted', number>
+>;
 
 /** Counts a crew member's own jobs, or for the office everyone's. Undefined until the first sync ends. */
 export function useJobCounts(): JobCounts | undefined {

@@ -3,7 +3,12 @@ import { isOfficeRole } from '@/domain/records/user';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
-import { JOB_LIST_ENTITIES, listJobs, type JobFilter, type JobListItem } from '@/services/queries/jobs';
+import {
+  JOB_LIST_ENTITIES,
+  listJobs,
+  type JobFilter,
+  type JobListItem,
+} from '@/services/queries/jobs';
 
 /** The jobs in `view`: a crew member's own, or for the office everyone's. */
 export function useJobList(view: JobView): ReturnType<typeof usePagedQuery<JobListItem>> {

@@ -20,7 +20,10 @@ export type SiteDetail = {
 };
 
 function compareCandidates(first: Candidate, second: Candidate): number {
-  return Number(second.kind === 'primary') - Number(first.kind === 'primary') || first.label.localeCompare(second.label);
+  return (
+    Number(second.kind === 'primary') - Number(first.kind === 'primary') ||
+    first.label.localeCompare(second.label)
+  );
 }
 
 export async function findSiteDetail(db: Db, siteId: string): Promise<SiteDetail | null> {
@@ -36,6 +39,8 @@ export async function findSiteDetail(db: Db, siteId: string): Promise<SiteDetail
     site,
     candidates: (await listRecords(db, 'candidate', 'siteId', [siteId])).sort(compareCandidates),
     jobItems: await listJobs(db, { siteId }, MAX_JOB_COUNT),
-    surveys: surveyRows.map(({ survey }) => survey).sort((first, second) => second.updatedAt.localeCompare(first.updatedAt)),
+    surveys: surveyRows
+      .map(({ survey }) => survey)
+      .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt)),
   };
 }

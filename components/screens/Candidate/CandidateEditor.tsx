@@ -11,7 +11,13 @@ import { PlannedPointFields } from '@/components/Location/PlannedPointFields';
 import { parsePoint } from '@/domain/geo/parse-coordinate';
 import { PRIMARY_LABEL, type Candidate } from '@/domain/records/candidate';
 import type { Site } from '@/domain/records/site';
-import { buildCandidateChanges, candidateFormSchema, listLabelChoices, toCandidateFormValues, toSurveyedLocation } from '@/domain/sites/candidate-form';
+import {
+  buildCandidateChanges,
+  candidateFormSchema,
+  listLabelChoices,
+  toCandidateFormValues,
+  toSurveyedLocation,
+} from '@/domain/sites/candidate-form';
 import { formatCoordinate } from '@/domain/sites/planned-point-form';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useCandidateName } from '@/hooks/sites/useCandidateName';
@@ -27,14 +33,24 @@ type CandidateEditorProps = {
   readonly candidate: Candidate | null;
 };
 
-export function CandidateEditor({ site, candidates, candidate }: CandidateEditorProps): ReactElement {
+export function CandidateEditor({
+  site,
+  candidates,
+  candidate,
+}: CandidateEditorProps): ReactElement {
   const { t } = useTranslation(['sites', 'common', 'labels']);
   const { store } = useSession();
   const goBack = useGoBack();
   const getCandidateName = useCandidateName();
   const [candidateId] = useState(() => candidate?.id ?? store.createId());
-  const form = useEditorForm({ schema: candidateFormSchema, defaultValues: toCandidateFormValues(candidate, candidates) });
-  const [lat, lng, surveyedLocation] = useWatch({ control: form.control, name: ['plannedLat', 'plannedLng', 'surveyedLocation'] });
+  const form = useEditorForm({
+    schema: candidateFormSchema,
+    defaultValues: toCandidateFormValues(candidate, candidates),
+  });
+  const [lat, lng, surveyedLocation] = useWatch({
+    control: form.control,
+    name: ['plannedLat', 'plannedLng', 'surveyedLocation'],
+  });
   const parsedPoint = parsePoint({ lat, lng });
   const plannedPoint = parsedPoint.isValid ? parsedPoint.value : null;
   const isCaptured = surveyedLocation.surveyedLat !== null;
@@ -73,13 +89,25 @@ export function CandidateEditor({ site, candidates, candidate }: CandidateEditor
         label={t(isCaptured ? 'candidate.captureAgain' : 'candidate.capture')}
         onPress={captureLocation}
       />
-      <Button variant={isCaptured ? 'primary' : 'secondary'} label={t('common:save')} onPress={saveCandidate} />
+      <Button
+        variant={isCaptured ? 'primary' : 'secondary'}
+        label={t('common:save')}
+        onPress={saveCandidate}
+      />
     </ButtonRow>
   );
 
   return (
-    <ScrollScreen title={candidate ? getCandidateName(candidate) : t('candidate.new')} subtitle={site.name} footer={footer}>
-      <SurveyedLocationSection location={surveyedLocation} plannedPoint={plannedPoint} site={site} />
+    <ScrollScreen
+      title={candidate ? getCandidateName(candidate) : t('candidate.new')}
+      subtitle={site.name}
+      footer={footer}
+    >
+      <SurveyedLocationSection
+        location={surveyedLocation}
+        plannedPoint={plannedPoint}
+        site={site}
+      />
       {labelOptions.length > 1 && (
         <Card>
           <Controlled control={form.control} name="label">
@@ -88,7 +116,9 @@ export function CandidateEditor({ site, candidates, candidate }: CandidateEditor
                 {...input}
                 label={t('candidate.label')}
                 options={labelOptions}
-                hint={t(input.value === PRIMARY_LABEL ? 'candidate.promotionHint' : 'candidate.labelHint')}
+                hint={t(
+                  input.value === PRIMARY_LABEL ? 'candidate.promotionHint' : 'candidate.labelHint',
+                )}
               />
             )}
           </Controlled>

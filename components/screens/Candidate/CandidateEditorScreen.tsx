@@ -14,7 +14,9 @@ export function CandidateEditorScreen(): ReactElement {
     <QueryScreen title={t('entity.candidate')} query={query}>
       {({ site, candidates }) => (
         <RecordEditorLoader entity="candidate" id={id}>
-          {(candidate) => <CandidateEditor site={site} candidates={candidates} candidate={candidate} />}
+          {(candidate) => (
+            <CandidateEditor site={site} candidates={candidates} candidate={candidate} />
+          )}
         </RecordEditorLoader>
       )}
     </QueryScreen>

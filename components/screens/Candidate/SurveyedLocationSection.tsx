@@ -19,7 +19,11 @@ type SurveyedLocationSectionProps = {
   readonly site: Site;
 };
 
-export function SurveyedLocationSection({ location, plannedPoint, site }: SurveyedLocationSectionProps): ReactElement {
+export function SurveyedLocationSection({
+  location,
+  plannedPoint,
+  site,
+}: SurveyedLocationSectionProps): ReactElement {
   const { t } = useTranslation('sites');
   const { formatDateTime } = useDateFormat();
   const org = useOrg();
@@ -29,17 +33,34 @@ export function SurveyedLocationSection({ location, plannedPoint, site }: Survey
   return (
     <Section title={t('candidate.surveyedLocation')}>
       {point ? (
-        <FixDetails {...point} accuracyM={location.gpsAccuracyM} isMocked={location.gpsMocked} plannedPoint={plannedPoint}>
-          {location.surveyedAt && <ValueRow label={t('candidate.capturedAt')} value={formatDateTime(location.surveyedAt)} />}
+        <FixDetails
+          {...point}
+          accuracyM={location.gpsAccuracyM}
+          isMocked={location.gpsMocked}
+          plannedPoint={plannedPoint}
+        >
+          {location.surveyedAt && (
+            <ValueRow
+              label={t('candidate.capturedAt')}
+              value={formatDateTime(location.surveyedAt)}
+            />
+          )}
         </FixDetails>
       ) : (
-        <Banner tone="info" icon="locate" title={t('candidate.notCaptured')} message={t('candidate.captureHint')} />
+        <Banner
+          tone="info"
+          icon="locate"
+          title={t('candidate.notCaptured')}
+          message={t('candidate.captureHint')}
+        />
       )}
       {geofence?.isInside === false && (
         <Banner
           tone="warning"
           title={t('candidate.outsideTitle')}
-          message={t('candidate.outsideMessage', { distance: formatDistance(geofence.distanceM, units) })}
+          message={t('candidate.outsideMessage', {
+            distance: formatDistance(geofence.distanceM, units),
+          })}
         />
       )}
     </Section>

@@ -17,7 +17,11 @@ const CARDS = {
   submitted: { color: 'accent', view: { ...DEFAULT_JOB_VIEW, group: 'submitted' } },
 } satisfies Record<string, { color: ColorName; view: JobView }>;
 
-export function JobCountCards({ counts, view, onChange }: JobViewProps & { readonly counts: JobCounts }): ReactElement {
+export function JobCountCards({
+  counts,
+  view,
+  onChange,
+}: JobViewProps & { readonly counts: JobCounts }): ReactElement {
   const { t } = useTranslation('jobs');
   const isOffice = isOfficeRole(useSession().user.role);
   const cardNames = ['open', 'overdue', isOffice ? 'submitted' : 'returned'] as const;

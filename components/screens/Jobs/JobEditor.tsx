@@ -24,7 +24,13 @@ import { toCalendarDate } from '@/utils/to-calendar-date';
 
 const DEFAULT_DAYS_UNTIL_DUE = 7;
 
-const jobFormSchema = jobSchema.pick({ siteId: true, type: true, assigneeId: true, dueDate: true, notes: true });
+const jobFormSchema = jobSchema.pick({
+  siteId: true,
+  type: true,
+  assigneeId: true,
+  dueDate: true,
+  notes: true,
+});
 
 type JobEditorProps = { readonly job: Job | null; readonly initialSiteId: string | null };
 
@@ -48,14 +54,21 @@ export function JobEditor({ job, initialSiteId }: JobEditorProps): ReactElement 
 
   function saveJob(): Promise<boolean> {
     return submitForm(async (fields) => {
-      await store.save([job ? buildUpdate('job', job, fields) : buildCreate('job', newJobId, fields)]);
-      showSuccessToast(t(fields.assigneeId === job?.assigneeId ? 'editor.saved' : 'editor.assigned'));
+      await store.save([
+        job ? buildUpdate('job', job, fields) : buildCreate('job', newJobId, fields),
+      ]);
+      showSuccessToast(
+        t(fields.assigneeId === job?.assigneeId ? 'editor.saved' : 'editor.assigned'),
+      );
       goBack();
     });
   }
 
   return (
-    <ScrollScreen title={t(job ? 'editJob' : 'newJob')} footer={<Button label={t('common:save')} onPress={saveJob} />}>
+    <ScrollScreen
+      title={t(job ? 'editJob' : 'newJob')}
+      footer={<Button label={t('common:save')} onPress={saveJob} />}
+    >
       {job ? (
         <RowGroup>
           <ValueRow label={t('fields.site')} value={savedSite?.name ?? ''} />
@@ -84,11 +97,23 @@ export function JobEditor({ job, initialSiteId }: JobEditorProps): ReactElement 
         </Controlled>
         <Controlled control={control} name="dueDate">
           {(input) => (
-            <DateField {...input} isRequired label={t('fields.dueDate')} warning={input.value < today ? t('editor.pastDate') : null} />
+            <DateField
+              {...input}
+              isRequired
+              label={t('fields.dueDate')}
+              warning={input.value < today ? t('editor.pastDate') : null}
+            />
           )}
         </Controlled>
         <Controlled control={control} name="notes">
-          {(input) => <TextField {...input} multiline label={t('fields.notes')} placeholder={t('editor.notesPlaceholder')} />}
+          {(input) => (
+            <TextField
+              {...input}
+              multiline
+              label={t('fields.notes')}
+              placeholder={t('editor.notesPlaceholder')}
+            />
+          )}
         </Controlled>
       </Card>
     </ScrollScreen>

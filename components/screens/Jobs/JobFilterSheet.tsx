@@ -9,12 +9,21 @@ import { ChoiceField } from '@/components/Input/ChoiceField';
 import { JobTypeField } from '@/components/Job/JobTypeField';
 import { Sheet } from '@/components/Overlay/Sheet';
 import { AssigneeField } from '@/components/Picker/AssigneeField';
-import { countActiveFilters, GROUP_STATUSES, NO_JOB_FILTERS, type JobView } from '@/domain/jobs/job-view';
+import {
+  countActiveFilters,
+  GROUP_STATUSES,
+  NO_JOB_FILTERS,
+  type JobView,
+} from '@/domain/jobs/job-view';
 import { isOfficeRole } from '@/domain/records/user';
 import { useSession } from '@/hooks/useSession';
 import type { JobViewProps } from './job-view-props';
 
-export function JobFilterSheet({ view, onChange, onClose }: JobViewProps & { readonly onClose: () => void }): ReactElement {
+export function JobFilterSheet({
+  view,
+  onChange,
+  onClose,
+}: JobViewProps & { readonly onClose: () => void }): ReactElement {
   const { t } = useTranslation(['jobs', 'labels', 'common']);
   const isOffice = isOfficeRole(useSession().user.role);
   const statuses = GROUP_STATUSES[view.group];
@@ -31,18 +40,35 @@ export function JobFilterSheet({ view, onChange, onClose }: JobViewProps & { rea
             onClear={() => updateView({ status: null })}
           />
         )}
-        <JobTypeField value={view.type} onChange={(type) => updateView({ type })} onClear={() => updateView({ type: null })} />
+        <JobTypeField
+          value={view.type}
+          onChange={(type) => updateView({ type })}
+          onClear={() => updateView({ type: null })}
+        />
         {isOffice && (
-          <AssigneeField label={t('fields.assignee')} value={view.assigneeId} onChange={(assigneeId) => updateView({ assigneeId })} />
+          <AssigneeField
+            label={t('fields.assignee')}
+            value={view.assigneeId}
+            onChange={(assigneeId) => updateView({ assigneeId })}
+          />
         )}
       </Card>
       {(view.group === 'open' || view.group === 'all') && (
         <RowGroup>
-          <SwitchRow label={t('filters.overdueOnly')} value={view.isOverdueOnly} onChange={(isOverdueOnly) => updateView({ isOverdueOnly })} />
+          <SwitchRow
+            label={t('filters.overdueOnly')}
+            value={view.isOverdueOnly}
+            onChange={(isOverdueOnly) => updateView({ isOverdueOnly })}
+          />
         </RowGroup>
       )}
       <ButtonRow>
-        <Button variant="secondary" label={t('filters.clear')} isDisabled={countActiveFilters(view) === 0} onPress={() => updateView(NO_JOB_FILTERS)} />
+        <Button
+          variant="secondary"
+          label={t('filters.clear')}
+          isDisabled={countActiveFilters(view) === 0}
+          onPress={() => updateView(NO_JOB_FILTERS)}
+        />
         <Button label={t('common:done')} onPress={onClose} />
       </ButtonRow>
     </Sheet>

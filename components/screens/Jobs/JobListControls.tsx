@@ -17,7 +17,11 @@ export function JobListControls({ view, onChange }: JobViewProps): ReactElement 
     <>
       <View style={styles.searchRow}>
         <View style={styles.search}>
-          <SearchField label={t('search')} value={view.search} onChange={(search) => onChange({ ...view, search })} />
+          <SearchField
+            label={t('search')}
+            value={view.search}
+            onChange={(search) => onChange({ ...view, search })}
+          />
         </View>
         <IconButton
           variant="tinted"
@@ -32,7 +36,14 @@ export function JobListControls({ view, onChange }: JobViewProps): ReactElement 
         value={view.group}
         onChange={(group) => onChange(selectStatusGroup(view, group))}
       />
-      {isSheetOpen && <JobFilterSheet view={view} onChange={onChange} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <JobFilterSheet view={view} onChange={onChange} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  search: { flex: 1 },
+});

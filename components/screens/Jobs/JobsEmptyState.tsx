@@ -24,14 +24,22 @@ export function JobsEmptyState({ jobCount, view, onChange }: JobsEmptyStateProps
   }
   if (jobCount === 0) {
     return (
-      <EmptyState icon="clipboard-outline" title={t('empty.all.title')} message={t(isOffice ? 'empty.officeMessage' : 'empty.all.message')} />
+      <EmptyState
+        icon="clipboard-outline"
+        title={t('empty.all.title')}
+        message={t(isOffice ? 'empty.officeMessage' : 'empty.all.message')}
+      />
     );
   }
   const hasSearch = view.search.trim() !== '';
   const hasFilters = countActiveFilters(view) > 0;
   if (!hasSearch && !hasFilters) {
     return (
-      <EmptyState icon="checkmark-done-outline" title={t(`empty.${view.group}.title`)} message={t(`empty.${view.group}.message`)} />
+      <EmptyState
+        icon="checkmark-done-outline"
+        title={t(`empty.${view.group}.title`)}
+        message={t(`empty.${view.group}.message`)}
+      />
     );
   }
   return (
@@ -40,7 +48,9 @@ export function JobsEmptyState({ jobCount, view, onChange }: JobsEmptyStateProps
         <Button
           variant="secondary"
           label={t(hasSearch ? 'noMatch.searchAll' : 'filters.clear')}
-          onPress={() => onChange({ ...view, ...NO_JOB_FILTERS, group: hasSearch ? 'all' : view.group })}
+          onPress={() =>
+            onChange({ ...view, ...NO_JOB_FILTERS, group: hasSearch ? 'all' : view.group })
+          }
         />
       )}
     </EmptyState>

@@ -33,8 +33,19 @@ export function JobsScreen(): ReactElement {
 
   const footer = isOffice && (
     <ButtonRow>
-      <Button variant="secondary" icon="stats-chart-outline" label={t('office')} onPress={() => router.navigate('/office')} />
-      {hasSites && <Button icon="add" label={t('newJob')} onPress={() => router.navigate('/office/job-editor')} />}
+      <Button
+        variant="secondary"
+        icon="stats-chart-outline"
+        label={t('office')}
+        onPress={() => router.navigate('/office')}
+      />
+      {hasSites && (
+        <Button
+          icon="add"
+          label={t('newJob')}
+          onPress={() => router.navigate('/office/job-editor')}
+        />
+      )}
     </ButtonRow>
   );
 
@@ -53,13 +64,18 @@ export function JobsScreen(): ReactElement {
         data={items}
         keyExtractor={({ job }) => job.id}
         renderItem={({ item, index }) => (
-          <JobListRow item={item} isFirstOfStatus={items[index - 1]?.job.status !== item.job.status} />
+          <JobListRow
+            item={item}
+            isFirstOfStatus={items[index - 1]?.job.status !== item.job.status}
+          />
         )}
         onEndReached={loadMore}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <QueryView query={query}>
-            {() => counts && <JobsEmptyState jobCount={counts.all} view={view} onChange={setView} />}
+            {() =>
+              counts && <JobsEmptyState jobCount={counts.all} view={view} onChange={setView} />
+            }
           </QueryView>
         }
         ListFooterComponent={<WithdrawnJobsSection />}

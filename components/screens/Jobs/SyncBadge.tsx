@@ -50,11 +50,17 @@ export function SyncBadge(): ReactElement {
   const state = selectBadgeState(status, attentionCount);
   const { icon, color } = APPEARANCES[state];
   return (
-    <Touchable accessibilityHint={t('sync.hint')} onPress={() => router.navigate('/queue')} style={styles.badge}>
+    <Touchable
+      accessibilityHint={t('sync.hint')}
+      onPress={() => router.navigate('/queue')}
+      style={styles.badge}
+    >
       <View style={styles.texts}>
         <AppText variant="captionStrong" color={color} style={styles.text}>
           {t(`sync.${state}`, { count: state === 'attention' ? attentionCount : pendingCount })}
-          {state === 'attention' && pendingCount > 0 && ` · ${t('sync.pending', { count: pendingCount })}`}
+          {state === 'attention' &&
+            pendingCount > 0 &&
+            ` · ${t('sync.pending', { count: pendingCount })}`}
         </AppText>
         <AppText variant="caption" color="secondary" style={styles.text}>
           {lastSyncText}

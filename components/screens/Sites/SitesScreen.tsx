@@ -30,12 +30,26 @@ export function SitesScreen(): ReactElement {
   const hasOfficeActions = isOfficeRole(user.role) && hasSites;
 
   const importButton = (
-    <Button variant="link" icon="document-attach-outline" label={t('import')} onPress={() => router.navigate('/office/import')} />
+    <Button
+      variant="link"
+      icon="document-attach-outline"
+      label={t('import')}
+      onPress={() => router.navigate('/office/import')}
+    />
   );
   const footer = (
     <ButtonRow>
-      <Button variant="secondary" icon="people-outline" label={t('assign')} onPress={() => router.navigate('/office/assign')} />
-      <Button icon="add" label={t('newSite')} onPress={() => router.navigate('/office/site-editor')} />
+      <Button
+        variant="secondary"
+        icon="people-outline"
+        label={t('assign')}
+        onPress={() => router.navigate('/office/assign')}
+      />
+      <Button
+        icon="add"
+        label={t('newSite')}
+        onPress={() => router.navigate('/office/site-editor')}
+      />
     </ButtonRow>
   );
   const emptyState = hasSites ? (
@@ -45,7 +59,12 @@ export function SitesScreen(): ReactElement {
   );
 
   return (
-    <Screen isTab title={t('common:tabs.sites')} actions={hasOfficeActions && importButton} footer={hasOfficeActions && footer}>
+    <Screen
+      isTab
+      title={t('common:tabs.sites')}
+      actions={hasOfficeActions && importButton}
+      footer={hasOfficeActions && footer}
+    >
       <ListControls>
         <FirstSyncBanner />
         {hasSites && <SearchField label={t('search')} value={search} onChange={setSearch} />}

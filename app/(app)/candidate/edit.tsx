@@ -1,0 +1,1 @@
+export { CandidateEditorScreen as default } from '@/components/screens/Candidate/CandidateEditorScreen';

@@ -1,0 +1,1 @@
+export { FailedVisitScreen as default } from '@/components/screens/Jobs/FailedVisitScreen';

@@ -1,0 +1,1 @@
+export { JobEditorScreen as default } from '@/components/screens/Jobs/JobEditorScreen';

@@ -1,0 +1,1 @@
+export { SiteEditorScreen as default } from '@/components/screens/Sites/SiteEditorScreen';

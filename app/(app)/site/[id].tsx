@@ -1,0 +1,1 @@
+export { SiteDetailScreen as default } from '@/components/screens/SiteDetail/SiteDetailScreen';
