@@ -6,11 +6,6 @@ export type SurveyProgress =
   | { readonly stage: 'not_started'; readonly survey: null }
   | { readonly stage: 'draft' | 'returned' | 'submitted'; readonly survey: SurveyResponse };
 
-/** Whether the next step of `job` belongs to the user. */
-export function canWorkOnJob(job: Job, userId: string): boolean {
-  return job.assigneeId === userId && OPEN_JOB_STATUSES.includes(job.status);
-}
-
 /** How far the user's survey of one candidate has come, and the record that shows it. */
 export function getSurveyProgress(
   job: Job,

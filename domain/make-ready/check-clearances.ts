@@ -1,5 +1,5 @@
-import { listVisibleQuestions, type FormDefinition, type FormState } from '@/domain/forms/layout';
-import { isAnswered, validateAnswer } from '@/domain/forms/validate-answers';
+import { pickValidAnswers } from '@/domain/forms/draft-state';
+import type { FormDefinition, FormState } from '@/domain/forms/layout';
 import {
   CLEARANCE_KEYS,
   getMinimumM,
@@ -103,13 +103,8 @@ export function listShortfalls(
   state: FormState,
   overrides: ClearanceOverrides = {},
 ): Shortfall[] {
-  const answerKeys = listVisibleQuestions(form, state)
-    .filter((question) => {
-      const answer = state.values[question.answerKey];
-      return isAnswered(answer) && validateAnswer(question, answer) === null;
-    })
-    .map(({ answerKey }) => answerKey);
-  const answers = Object.fromEntries(answerKeys.map((key) => [key, state.values[key]]));
+  const answers = pickValidAnswers(form, state);
+  const answerKeys = Object.keys(answers);
 
   return [...measureClearances(answers)].flatMap(([key, measurements]) => {
     const [smallest] = measurements.sort((first, second) => first.measuredM - second.measuredM);

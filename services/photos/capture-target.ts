@@ -8,7 +8,9 @@ import { settleAll } from '@/utils/settle-all';
 
 const CAPTURE_TARGET_KEY = 'captureTarget';
 
-export type CaptureTarget = { readonly parent: PhotoParent; readonly category?: PhotoCategory };
+const runningCaptures = new Set<Promise<unknown>>();
+
+type CaptureTarget = { readonly parent: PhotoParent; readonly category?: PhotoCategory };
 
 /** Keeps `target` in the database while `capture` runs, in case the system ends the app. */
 export async function runWithCaptureTarget(
@@ -16,12 +18,22 @@ export async function runWithCaptureTarget(
   target: CaptureTarget,
   capture: () => Promise<unknown>,
 ): Promise<void> {
-  await putLocalValue(db, CAPTURE_TARGET_KEY, target);
+  const runningCapture = putLocalValue(db, CAPTURE_TARGET_KEY, target).then(capture);
+  runningCaptures.add(runningCapture);
   try {
-    await capture();
+    await runningCapture;
   } finally {
-    await putLocalValue(db, CAPTURE_TARGET_KEY, null);
+    runningCaptures.delete(runningCapture);
+    // A later capture, begun while this one was still storing its images, owns the target now.
+    if (runningCaptures.size === 0) {
+      await putLocalValue(db, CAPTURE_TARGET_KEY, null);
+    }
   }
+}
+
+/** Resolves when every photo that was taken or chosen so far is saved, or has failed. */
+export async function waitForCaptures(): Promise<void> {
+  await Promise.allSettled([...runningCaptures]);
 }
 
 /** Saves the images of a capture during which the app ended. Returns its parent, if there was one. */

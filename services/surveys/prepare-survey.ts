@@ -1,11 +1,12 @@
 import { buildDraftCopy } from '@/domain/forms/draft-copy';
-import { canWorkOnJob, getSurveyProgress } from '@/domain/forms/survey-progress';
+import { getSurveyProgress } from '@/domain/forms/survey-progress';
+import { buildStartMoves } from '@/domain/jobs/job-moves';
+import { canWorkOnJob } from '@/domain/jobs/job-state';
 import type { Candidate } from '@/domain/records/candidate';
 import type { Job } from '@/domain/records/job';
 import type { SurveyResponse } from '@/domain/records/survey-response';
-import { canMoveJob } from '@/domain/rules/job-move';
 import { assertValid } from '@/domain/rules/rule-error';
-import { buildCreate, buildJobMove } from '@/domain/sync/write';
+import { buildCreate } from '@/domain/sync/write';
 import { listRecords } from '@/services/database/records';
 import { listPhotos } from '@/services/queries/photos';
 import { findLatestTemplate } from '@/services/queries/templates';
@@ -51,9 +52,7 @@ export async function prepareSurvey(
     assertValid(survey !== null, { code: 'bad_transition' });
     return survey.id;
   }
-  if (canMoveJob(job.status, 'in_progress')) {
-    await store.save([buildJobMove(jobId, 'in_progress')]);
-  }
+  await store.saveEach(buildStartMoves(job));
   if (stage === 'not_started') {
     return createDraft(store, job, candidate);
   }
