@@ -90,4 +90,9 @@ export class SurveyForm {
     }
     return problems.length;
   }
+
+  private evaluateInputs({ draft, photos, clearanceOverrides }: FormInputs): FormEvaluation {
+    const values = addPhotoAnswers(this.template, draft, photos);
+    return evaluateForm(this.template, { ...draft, values }, clearanceOverrides);
+  }
 }

@@ -4,11 +4,13 @@ import { ScreenStack } from '@/components/App/ScreenStack';
 import { PositionRequestHost } from '@/components/Location/PositionRequestHost';
 import { isOfficeRole } from '@/domain/records/user';
 import { usePushNotifications } from '@/hooks/notifications/usePushNotifications';
+import { useCaptureRecovery } from '@/hooks/photos/useCaptureRecovery';
 import { useSession } from '@/hooks/useSession';
 
 export function SignedInLayout(): ReactElement {
   const { user } = useSession();
   usePushNotifications();
+  useCaptureRecovery();
   return (
     <>
       <ScreenStack>

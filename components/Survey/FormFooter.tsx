@@ -25,7 +25,11 @@ export function FormFooter({ submitLabel, onSubmit }: FormFooterProps): ReactEle
           onPress={() => form.openPage(isLastPage ? pageIndex - 1 : pageIndex + 1)}
         />
       )}
-      <Button variant={isLastPage ? 'primary' : 'secondary'} label={submitLabel} onPress={onSubmit} />
+      <Button
+        variant={isLastPage ? 'primary' : 'secondary'}
+        label={submitLabel}
+        onPress={onSubmit}
+      />
     </ButtonRow>
   );
 }

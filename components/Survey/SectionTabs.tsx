@@ -70,7 +70,9 @@ const SectionTab = memo(function SectionTab({
 export function SectionTabs(): ReactElement {
   const styles = useStyles();
   const getSectionTitle = useSectionTitle();
-  const sections = useFormSelector(({ evaluation }) => evaluation.pages.map((page) => page.section));
+  const sections = useFormSelector(({ evaluation }) =>
+    evaluation.pages.map((page) => page.section),
+  );
   const pageProgress = useFormSelector(({ evaluation }) => evaluation.pageProgress);
   const scrollRef = useRef<ScrollView>(null);
   return (

@@ -17,7 +17,7 @@ export const MAX_REPEAT_COUNT = 12;
 const MAX_FIELD_COUNT = 500;
 
 /** `__` is reserved for the instance suffix of an answer key, and answers are a plain object. */
-function isFormKey(key: string): boolean {
+export function isFormKey(key: string): boolean {
   return /^[A-Za-z][\w-]{0,63}$/.test(key) && !key.includes('__') && !(key in Object.prototype);
 }
 

@@ -31,7 +31,9 @@ export function useSubmitSurvey(
       return false;
     }
     const remainingNames = (await listCandidateProgress(store.db, job, user.id))
-      .filter(({ candidate, stage }) => candidate.id !== context.candidate.id && stage !== 'submitted')
+      .filter(
+        ({ candidate, stage }) => candidate.id !== context.candidate.id && stage !== 'submitted',
+      )
       .map(({ candidate }) => getCandidateName(candidate));
     return (
       remainingNames.length === 0 ||

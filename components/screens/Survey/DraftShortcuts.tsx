@@ -5,6 +5,7 @@ import { RowGroup } from '@/components/Card/RowGroup';
 import { copyAnswers } from '@/domain/forms/draft-state';
 import type { FormState } from '@/domain/forms/layout';
 import { getPlannedPoint } from '@/domain/geo/point';
+import { toSurveyedLocation } from '@/domain/sites/candidate-form';
 import { buildUpdate } from '@/domain/sync/write';
 import { useFormScope } from '@/hooks/survey/useFormScope';
 import { useFormSelector } from '@/hooks/survey/useFormSelector';
@@ -51,7 +52,8 @@ export function DraftShortcuts({
     const plannedPoint = getPlannedPoint(candidate);
     const fix = await requestPosition({ needsConfirmation: true, plannedPoint });
     if (fix) {
-      await store.save([buildUpdate('candidate', candidate, SURVEYED)]);
+      const location = toSurveyedLocation(fix, store.getNow());
+      await store.save([buildUpdate('candidate', candidate, location)]);
       showSuccessToast(t('captureLocation.done'));
     }
   }

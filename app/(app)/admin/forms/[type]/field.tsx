@@ -1,0 +1,1 @@
+export { FieldEditorScreen as default } from '@/components/screens/Templates/FieldEditorScreen';

@@ -1,0 +1,1 @@
+export { SectionEditorScreen as default } from '@/components/screens/Templates/SectionEditorScreen';

@@ -1,0 +1,1 @@
+export { TemplateListScreen as default } from '@/components/screens/Templates/TemplateListScreen';

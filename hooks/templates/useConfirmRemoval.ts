@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { listFieldUses } from '@/domain/forms/editing/field-dependencies';
+import type { FormField } from '@/domain/records/form-template';
+import type { TemplateDraft } from '@/hooks/templates/useTemplateDraft';
+import { confirmAction } from '@/store/dialog-store';
+
+/** Returns a function that asks before `fields` are removed, and names what reads them. */
+export function useConfirmRemoval({
+  published,
+  form,
+}: TemplateDraft): (name: string, fields: readonly FormField[]) => Promise<boolean> {
+  const { t } = useTranslation('templates');
+  return (name, fields) => {
+    const warnings = listFieldUses(published.type, form, fields).map(({ usedBy, labels }) =>
+      t(`remove.${usedBy}`, { labels: labels.join(', ') }),
+    );
+    return confirmAction({
+      title: t('remove.title', { name }),
+      message: [...warnings, t('remove.message')].join('\n\n'),
+      confirmLabel: t('remove.confirm'),
+      isDestructive: true,
+    });
+  };
+}
