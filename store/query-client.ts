@@ -1,7 +1,8 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
 import type { ChangeTopic } from '@/services/database/local-database';
 import type { Unsubscribe } from '@/services/device/subscription';
 import type { Session } from '@/services/session/session';
+import type { SyncStatus } from '@/services/sync/sync-status';
 
 /** While a large pull is running, queries are refetched at this interval instead of on every page. */
 const BULK_REFETCH_INTERVAL_MS = 1000;
@@ -19,45 +20,57 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+function isBulkPull({ isSyncing, pulledRecordCount }: SyncStatus): boolean {
+  return isSyncing && pulledRecordCount >= BULK_PULL_RECORD_COUNT;
+}
+
+function matchQueries(changedTopics: ReadonlySet<ChangeTopic>): QueryFilters {
+  return {
+    predicate: ({ meta }) =>
+      (meta as LocalQueryMeta | undefined)?.topics.some((topic) => changedTopics.has(topic)) ??
+      false,
+  };
+}
+
 /** Keeps the queries of `queryClient` current with the database of `session`. */
 export function connectQueryClient(
   queryClient: QueryClient,
   { store, sync }: Session,
 ): Unsubscribe {
-  let changedTopics = new Set<ChangeTopic>();
-  let refetchTimer: ReturnType<typeof setTimeout> | undefined;
+  const bulkTopics = new Set<ChangeTopic>();
+  let bulkTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function refetchChangedQueries(): void {
-    const topics = changedTopics;
-    changedTopics = new Set();
-    clearTimeout(refetchTimer);
-    refetchTimer = undefined;
-    const predicate = ({ meta }: Query): boolean =>
-      (meta as LocalQueryMeta | undefined)?.topics.some((topic) => topics.has(topic)) ?? false;
+  function restartQueries(topics: ReadonlySet<ChangeTopic>): void {
     // Invalidation alone would reuse a first fetch that read the database before the change.
-    void queryClient.cancelQueries({ predicate });
-    void queryClient.invalidateQueries({ predicate });
+    void queryClient.cancelQueries(matchQueries(topics));
+    void queryClient.invalidateQueries(matchQueries(topics));
+  }
+
+  function refetchDuringBulkPull(): void {
+    bulkTimer = undefined;
+    // A fetch that waits behind the pull's transactions would never finish if it were restarted.
+    void queryClient.invalidateQueries(matchQueries(bulkTopics), { cancelRefetch: false });
   }
 
   const unwatchChanges = store.database.watchChanges((topics) => {
-    topics.forEach((topic) => changedTopics.add(topic));
-    const { isSyncing, pulledRecordCount } = sync.status.getState();
-    if (isSyncing && pulledRecordCount >= BULK_PULL_RECORD_COUNT && !topics.has('queuedItem')) {
-      refetchTimer ??= setTimeout(refetchChangedQueries, BULK_REFETCH_INTERVAL_MS);
+    if (isBulkPull(sync.status.getState()) && !topics.has('queuedItem')) {
+      topics.forEach((topic) => bulkTopics.add(topic));
+      bulkTimer ??= setTimeout(refetchDuringBulkPull, BULK_REFETCH_INTERVAL_MS);
     } else {
-      refetchChangedQueries();
+      restartQueries(topics);
     }
   });
-  const unwatchStatus = sync.status.subscribe(({ pulledRecordCount }) => {
-    if (pulledRecordCount === 0 && refetchTimer !== undefined) {
-      refetchChangedQueries();
+  const unwatchStatus = sync.status.subscribe((status) => {
+    if (bulkTopics.size > 0 && !isBulkPull(status)) {
+      restartQueries(bulkTopics);
+      bulkTopics.clear();
     }
   });
 
   return () => {
     unwatchChanges();
     unwatchStatus();
-    clearTimeout(refetchTimer);
+    clearTimeout(bulkTimer);
     queryClient.clear();
   };
 }

@@ -11,7 +11,7 @@ const FILE_SUFFIXES = ['', '-wal', '-shm'];
 export type OpenConnection = (path: string, hexKey: string) => SqlConnection;
 
 /** Runs SQLite on the calling thread, which is the fastest for many small statements. */
-const openInlineConnection: OpenConnection = (path, hexKey) => {
+export const openInlineConnection: OpenConnection = (path, hexKey) => {
   const connection = openSqlite(path, hexKey);
   return {
     async execute(sql, params) {

@@ -8,9 +8,14 @@ function openSqlite(path, hexKey) {
   database.pragma("cipher = 'sqlcipher'");
   database.pragma('legacy = 4');
   database.pragma(`key = "x'${hexKey}'"`);
+  const statements = new Map();
   return {
     execute(sql, params = []) {
-      const statement = database.prepare(sql);
+      const statement = statements.get(sql) ?? database.prepare(sql);
+      // A pragma takes effect when it is prepared.
+      if (!sql.startsWith('PRAGMA')) {
+        statements.set(sql, statement);
+      }
       if (statement.reader) {
         return statement.raw().all(...params);
       }

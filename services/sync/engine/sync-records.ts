@@ -10,7 +10,7 @@ import { retryWaitingEntries } from '@/services/sync/queue/requeue';
 import { settleAll } from '@/utils/settle-all';
 
 /** Bounds the memory of a pull, and the time for which one transaction delays the screens' reads. */
-const MAX_BUFFERED_PAGE_COUNT = 5;
+const MAX_BUFFERED_PAGE_COUNT = 8;
 
 type SyncRun = {
   readonly store: LocalStore;

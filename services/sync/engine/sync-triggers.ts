@@ -4,6 +4,8 @@ import type { SyncEngine } from '@/services/sync/engine/sync-engine';
 import type { LocalStore } from '@/services/sync/local-store';
 
 const SAVE_DELAY_MS = 1000;
+/** A burst of saves shares one count of the queue. */
+const COUNT_DELAY_MS = 150;
 const POLL_INTERVAL_MS = 60_000;
 
 /** Syncs now, on reconnect, on foreground, after a save, on a push notification and on a timer. */
@@ -14,6 +16,7 @@ export function startSyncTriggers(
 ): Unsubscribe {
   let isForeground = true;
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  let countTimer: ReturnType<typeof setTimeout> | undefined;
 
   function syncIfOnline(): void {
     if (sync.status.getState().isOnline) {
@@ -38,7 +41,10 @@ export function startSyncTriggers(
     push.watchReceived(() => void sync.requestSync()),
     store.database.watchChanges((topics) => {
       if (topics.has('outbox')) {
-        void sync.refreshCounts();
+        countTimer ??= setTimeout(() => {
+          countTimer = undefined;
+          void sync.refreshCounts();
+        }, COUNT_DELAY_MS);
       }
       if (topics.has('queuedItem')) {
         saveTimer ??= setTimeout(() => {
@@ -55,5 +61,6 @@ export function startSyncTriggers(
     subscriptions.forEach((unsubscribe) => unsubscribe());
     clearInterval(pollTimer);
     clearTimeout(saveTimer);
+    clearTimeout(countTimer);
   };
 }

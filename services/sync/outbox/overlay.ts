@@ -6,12 +6,7 @@ import type { Db, Transaction } from '@/services/database/local-database';
 import { outbox, serverCopies, type OutboxState } from '@/services/database/local-tables';
 import { RECORD_TABLES } from '@/services/database/record-tables';
 import { deleteRecords, putRecords } from '@/services/database/records';
-import {
-  hasItems,
-  listItems,
-  matchRecordItems,
-  type RecordKey,
-} from '@/services/sync/outbox/items';
+import { listItems, matchRecordItems, type RecordKey } from '@/services/sync/outbox/items';
 import { groupBy } from '@/utils/group-by';
 
 /** The items whose payloads are laid over the server's copy. */
@@ -30,6 +25,14 @@ function matchServerCopies(entity: EntityName, ids: readonly string[]): SQL | un
 
 function selectOverlaidIds(entity: EntityName, ids: readonly string[]): SQL {
   return sql`select entityId from ${outbox} where ${matchRecordItems(entity, ids, OVERLAY_STATES)}`;
+}
+
+async function listOverlaidIds(
+  db: Db,
+  entity: EntityName,
+  ids: readonly string[],
+): Promise<string[]> {
+  return ids.length > 0 ? (await db.values<[string]>(selectOverlaidIds(entity, ids))).flat() : [];
 }
 
 async function copyRecords(db: Db, entity: EntityName, condition: SQL): Promise<void> {
@@ -110,20 +113,21 @@ export async function putPulledRecords(
 ): Promise<void> {
   const { db } = transaction;
   await putRecords(transaction, entity, records, generation);
-  if (records.length === 0 || !(await hasItems(db, OVERLAY_STATES))) {
+  const pulledIds = records.map(({ id }) => id);
+  const overlaidIds = await listOverlaidIds(db, entity, pulledIds);
+  if (overlaidIds.length === 0) {
     return;
   }
-  const ids = records.map(({ id }) => id);
   // No pull overlaps a push, so a pulled record includes every acknowledged item.
   await db
     .update(outbox)
     .set({ state: 'journal' })
-    .where(matchRecordItems(entity, ids, ['acknowledged']));
-  await db.delete(serverCopies).where(matchServerCopies(entity, ids));
-  const overlaidIds = (await db.values<[string]>(selectOverlaidIds(entity, ids))).flat();
-  if (overlaidIds.length > 0) {
-    await copyRecords(db, entity, isAnyOf(RECORD_TABLES[entity].id, overlaidIds));
-    await rebuildEntityRecords(transaction, entity, overlaidIds);
+    .where(matchRecordItems(entity, overlaidIds, ['acknowledged']));
+  await db.delete(serverCopies).where(matchServerCopies(entity, overlaidIds));
+  const unsyncedIds = await listOverlaidIds(db, entity, overlaidIds);
+  if (unsyncedIds.length > 0) {
+    await copyRecords(db, entity, isAnyOf(RECORD_TABLES[entity].id, unsyncedIds));
+    await rebuildEntityRecords(transaction, entity, unsyncedIds);
   }
 }
 
