@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssetStatusPill } from '@/components/Asset/AssetStatusPill';
@@ -8,6 +7,7 @@ import { Avatar } from '@/components/Status/Avatar';
 import { ASSET_TYPE_ICONS } from '@/constants/appearances';
 import { formatAssetName } from '@/domain/assets/asset-name';
 import type { Asset } from '@/domain/records/asset';
+import { useAssetLinks } from '@/hooks/assets/useAssetLinks';
 
 type AssetRowProps = {
   readonly asset: Asset;
@@ -19,13 +19,13 @@ type AssetRowProps = {
 
 export function AssetRow({ asset, jobId, siteName, children }: AssetRowProps): ReactElement {
   const { t } = useTranslation('labels');
-  const router = useRouter();
+  const { openAsset } = useAssetLinks({ jobId });
   return (
     <ListRow
       title={formatAssetName(asset)}
       subtitle={[t(`assetType.${asset.type}`), siteName].filter(Boolean).join(' · ')}
       leading={<Avatar icon={ASSET_TYPE_ICONS[asset.type]} />}
-      onPress={() => router.navigate({ pathname: '/asset/[id]', params: { id: asset.id, jobId } })}
+      onPress={() => openAsset(asset.id)}
     >
       {children ?? <AssetStatusPill status={asset.status} />}
       <SerialText serial={asset.serial} />

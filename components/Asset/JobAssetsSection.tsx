@@ -1,18 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssetRow } from '@/components/Asset/AssetRow';
-import { WifiRows } from '@/components/Asset/WifiRows';
+import { WifiCard } from '@/components/Asset/WifiCard';
 import { RowGroup } from '@/components/Card/RowGroup';
 import { Section } from '@/components/Card/Section';
 import { ValueRow } from '@/components/Card/ValueRow';
 import { StatusPill } from '@/components/Status/StatusPill';
 import { JOB_ASSET_ACTION_APPEARANCES } from '@/constants/asset-appearances';
-import {
-  AUDIT_RESULTS,
-  getAuditResult,
-  isWifiDevice,
-  type AssetWork,
-} from '@/domain/assets/job-work';
+import { AUDIT_RESULTS, getAuditResult, type AssetWork } from '@/domain/assets/job-work';
 import type { Job } from '@/domain/records/job';
 import { useAssetWork } from '@/hooks/assets/useAssetWork';
 import { groupBy } from '@/utils/group-by';
@@ -75,23 +70,28 @@ function AuditResults({ works }: WorkListProps): ReactElement {
   );
 }
 
+function hasWifiResults({ asset, wifiDetail, actions }: AssetWork): boolean {
+  return wifiDetail !== null && (asset.status === 'active' || actions.includes('added'));
+}
+
 function InstallResults({ works }: WorkListProps): ReactElement {
   const { t } = useTranslation('assets');
-  const devices = works.filter(isWifiDevice);
+  const devices = works.filter(hasWifiResults);
   return (
     <>
       {devices.length > 0 && (
         <Section title={t('review.wifiResults')}>
           {devices.map((work) => (
-            <WifiRows
-              key={work.asset.id}
-              wifiDetail={work.wifiDetail}
-              firstRow={<WorkRow {...work} />}
-            />
+            <WifiCard key={work.asset.id} assetId={work.asset.id} wifiDetail={work.wifiDetail}>
+              <WorkRow {...work} />
+            </WifiCard>
           ))}
         </Section>
       )}
-      <WorkSection title={t('review.assets')} works={works.filter((work) => !isWifiDevice(work))} />
+      <WorkSection
+        title={t('review.assets')}
+        works={works.filter((work) => !hasWifiResults(work))}
+      />
     </>
   );
 }

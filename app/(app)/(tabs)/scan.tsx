@@ -1,0 +1,1 @@
+export { ScanTabScreen as default } from '@/components/screens/Scan/ScanTabScreen';

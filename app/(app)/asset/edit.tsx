@@ -1,0 +1,1 @@
+export { AssetEditorScreen as default } from '@/components/screens/AssetEditor/AssetEditorScreen';

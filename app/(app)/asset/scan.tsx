@@ -1,0 +1,1 @@
+export { SiteScanScreen as default } from '@/components/screens/Scan/SiteScanScreen';

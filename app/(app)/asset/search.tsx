@@ -1,0 +1,1 @@
+export { AssetSearchScreen as default } from '@/components/screens/Asset/AssetSearchScreen';

@@ -1,0 +1,1 @@
+export { WifiEditorScreen as default } from '@/components/screens/Wifi/WifiEditorScreen';

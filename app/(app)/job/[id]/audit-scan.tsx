@@ -1,0 +1,1 @@
+export { AuditScanScreen as default } from '@/components/screens/Audit/AuditScanScreen';

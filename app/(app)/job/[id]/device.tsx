@@ -1,0 +1,1 @@
+export { NewDeviceScreen as default } from '@/components/screens/Wifi/NewDeviceScreen';

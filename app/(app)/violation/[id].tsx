@@ -1,0 +1,1 @@
+export { ViolationScreen as default } from '@/components/screens/Violation/ViolationScreen';

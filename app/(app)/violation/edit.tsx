@@ -1,0 +1,1 @@
+export { ViolationEditorScreen as default } from '@/components/screens/Violation/ViolationEditorScreen';
