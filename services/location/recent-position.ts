@@ -12,11 +12,19 @@ export const recentPositionStore = createStore<{ readonly fix: GpsFix | null }>(
 }));
 
 let subscriberCount = 0;
-let unwatchFix: Unsubscribe | undefined;
+let subscriptions: readonly Unsubscribe[] = [];
+let renewedAtMs = 0;
 let expiryTimer: ReturnType<typeof setTimeout> | undefined;
 
 function clearRecentPosition(): void {
   recentPositionStore.setState({ fix: null });
+}
+
+/** `expiryTimer` may not run while the phone sleeps, such as on the drive to the next site. */
+function clearExpiredPosition(): void {
+  if (Math.abs(Date.now() - renewedAtMs) > MAX_RECENT_POSITION_AGE_MS) {
+    clearRecentPosition();
+  }
 }
 
 function isSimilarFix(first: GpsFix, second: GpsFix): boolean {
@@ -33,6 +41,7 @@ export function updateRecentPosition(state: FixState): void {
   if (state.status !== 'ready') {
     return;
   }
+  renewedAtMs = Date.now();
   clearTimeout(expiryTimer);
   expiryTimer = setTimeout(clearRecentPosition, MAX_RECENT_POSITION_AGE_MS);
   const { fix } = recentPositionStore.getState();
@@ -44,12 +53,14 @@ export function updateRecentPosition(state: FixState): void {
 /** Keeps `recentPositionStore` current. All subscribers share one GPS watch. */
 export function trackRecentPosition(device: LocationDevice): Unsubscribe {
   subscriberCount += 1;
-  unwatchFix ??= watchFix(device, updateRecentPosition);
+  if (subscriberCount === 1) {
+    clearExpiredPosition();
+    subscriptions = [watchFix(device, updateRecentPosition), device.system.watchForeground(clearExpiredPosition)];
+  }
   return () => {
     subscriberCount -= 1;
     if (subscriberCount === 0) {
-      unwatchFix?.();
-      unwatchFix = undefined;
+      subscriptions.forEach((unsubscribe) => unsubscribe());
     }
   };
 }

@@ -1,13 +1,14 @@
 import { and, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { MAX_IDENTIFIER_LENGTH } from '@/domain/limits';
 
-const EQUIVALENT_LETTERS = ['aáàâäã', 'cç', 'eéèêë', 'iíìîï', 'nñ', 'oóòôöõ', 'uúùûü'];
-const LETTER_OR_WILDCARD = /[\p{L}*?[]/gu;
+/** iOS types a curly apostrophe. */
+const EQUIVALENT_CHARACTERS = ['aáàâäã', 'cç', 'eéèêë', 'iíìîï', 'nñ', 'oóòôöõ', 'uúùûü', "'’"];
+const NEEDS_CHARACTER_CLASS = /[\p{L}'’*?[]/gu;
 
 /** GLOB with a character class for each letter, because LIKE ignores case only in ASCII. */
 function buildGlobPattern(lowerCaseWord: string): string {
-  const pattern = lowerCaseWord.replace(LETTER_OR_WILDCARD, (character) => {
-    const variants = EQUIVALENT_LETTERS.find((letters) => letters.includes(character)) ?? character;
+  const pattern = lowerCaseWord.replace(NEEDS_CHARACTER_CLASS, (character) => {
+    const variants = EQUIVALENT_CHARACTERS.find((group) => group.includes(character)) ?? character;
     return `[${variants}${variants.toUpperCase()}]`;
   });
   return `*${pattern}*`;
