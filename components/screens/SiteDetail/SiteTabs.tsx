@@ -1,11 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SiteAssets } from '@/components/Asset/SiteAssets';
 import { IconButton } from '@/components/Button/IconButton';
 import { Screen } from '@/components/Layout/Screen';
 import { ListControls } from '@/components/List/ListControls';
 import { SegmentedControl } from '@/components/List/SegmentedControl';
 import { MessageThread } from '@/components/Message/MessageThread';
+import { SiteViolations } from '@/components/Violation/SiteViolations';
 import { canWorkOnJob } from '@/domain/jobs/job-state';
 import { selectShownJob } from '@/domain/jobs/next-step';
 import { isOfficeRole } from '@/domain/records/user';
@@ -17,7 +19,7 @@ import { CrewActions } from './CrewActions';
 import { OfficeActions } from './OfficeActions';
 import { SiteOverview } from './SiteOverview';
 
-const TABS = ['overview', 'messages'] as const;
+const TABS = ['overview', 'assets', 'violations', 'messages'] as const;
 
 export function SiteTabs({ detail }: { readonly detail: SiteDetail }): ReactElement {
   const { site, jobItems } = detail;
@@ -68,6 +70,8 @@ export function SiteTabs({ detail }: { readonly detail: SiteDetail }): ReactElem
         />
       </ListControls>
       {tab === 'overview' && <SiteOverview key={job?.id} detail={detail} job={job} />}
+      {tab === 'assets' && <SiteAssets siteId={site.id} jobId={ownOpenJob?.id} />}
+      {tab === 'violations' && <SiteViolations siteId={site.id} />}
       {tab === 'messages' && <MessageThread siteId={site.id} />}
     </Screen>
   );
