@@ -1,7 +1,12 @@
 import { expect, it } from 'vitest';
 import { findSiteDetail } from '@/services/queries/site-detail';
 import { createFakeOrg } from '@/test/fake/fake-org';
-import { buildCandidateChanges, candidateFormSchema, listLabelChoices, toCandidateFormValues } from './candidate-form';
+import {
+  buildCandidateChanges,
+  candidateFormSchema,
+  listLabelChoices,
+  toCandidateFormValues,
+} from './candidate-form';
 
 async function createCandidateEditor() {
   const { phone, backend, siteId } = await createFakeOrg();
@@ -11,14 +16,26 @@ async function createCandidateEditor() {
   async function saveCandidate(label: string | null, changes: object) {
     const candidates = await listCandidates();
     const original = candidates.find((candidate) => candidate.label === label) ?? null;
-    const edit = { siteId, candidateId: original?.id ?? phone.store.createId(), original, candidates };
-    const values = candidateFormSchema.parse({ ...toCandidateFormValues(original, candidates), ...changes });
+    const edit = {
+      siteId,
+      candidateId: original?.id ?? phone.store.createId(),
+      original,
+      candidates,
+    };
+    const values = candidateFormSchema.parse({
+      ...toCandidateFormValues(original, candidates),
+      ...changes,
+    });
     await phone.store.saveEach(buildCandidateChanges(edit, values));
   }
 
   async function pullLatitudesByLabel() {
     await phone.sync();
-    return Object.fromEntries(backend.listRecords('candidate').map(({ kind, label, plannedLat }) => [`${kind} ${label}`, plannedLat]));
+    return Object.fromEntries(
+      backend
+        .listRecords('candidate')
+        .map(({ kind, label, plannedLat }) => [`${kind} ${label}`, plannedLat]),
+    );
   }
 
   return { phone, listCandidates, saveCandidate, pullLatitudesByLabel };

@@ -2,7 +2,11 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { offsetPoint } from '@/domain/geo/point';
 import { createLocationDevice } from '@/test/support/location-device';
 import { POINT_400_M_AWAY, SITE_POINT } from '@/test/support/push-items';
-import { MAX_RECENT_POSITION_AGE_MS, recentPositionStore, trackRecentPosition } from './recent-position';
+import {
+  MAX_RECENT_POSITION_AGE_MS,
+  recentPositionStore,
+  trackRecentPosition,
+} from './recent-position';
 
 const getFix = () => recentPositionStore.getState().fix;
 

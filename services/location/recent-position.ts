@@ -55,7 +55,10 @@ export function trackRecentPosition(device: LocationDevice): Unsubscribe {
   subscriberCount += 1;
   if (subscriberCount === 1) {
     clearExpiredPosition();
-    subscriptions = [watchFix(device, updateRecentPosition), device.system.watchForeground(clearExpiredPosition)];
+    subscriptions = [
+      watchFix(device, updateRecentPosition),
+      device.system.watchForeground(clearExpiredPosition),
+    ];
   }
   return () => {
     subscriberCount -= 1;

@@ -17,7 +17,9 @@ it.each([
   ['_', []],
 ])('the search %j finds %j', async (search, expectedNames) => {
   const { phone, pushFromOffice } = await createFakeOrg();
-  await pushFromOffice(...NAMES.map((name, index) => buildSiteItem({ name, code: `AUR-${index}` })));
+  await pushFromOffice(
+    ...NAMES.map((name, index) => buildSiteItem({ name, code: `AUR-${index}` })),
+  );
   await phone.sync();
   const sites = await listSites(phone.store.db, { search }, 10);
   expect(sites.map(({ name }) => name)).toEqual(expectedNames);

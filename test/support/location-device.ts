@@ -14,7 +14,10 @@ export function createLocationDevice(initialSettings: Partial<typeof DEFAULT_SET
   const foregroundListeners = new Set<(isForeground: boolean) => void>();
   const device: LocationDevice = {
     location: {
-      permission: { getStatus: async () => (settings.isGranted ? 'granted' : 'denied'), request: vi.fn() },
+      permission: {
+        getStatus: async () => (settings.isGranted ? 'granted' : 'denied'),
+        request: vi.fn(),
+      },
       isEnabled: async () => settings.isEnabled,
       isApproximate: async () => settings.isApproximate,
       watchHeading: vi.fn(),

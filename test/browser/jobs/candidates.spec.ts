@@ -2,7 +2,14 @@ import { expect, type Page } from '@playwright/test';
 import { offsetPoint } from '@/domain/geo/point';
 import { test } from '@/test/browser/support/fixtures';
 import { captureLocation, openCandidate, openJob, seedJob } from '@/test/browser/support/jobs';
-import { chooseOption, getButton, getField, getInput, getText, setDevice } from '@/test/browser/support/phone';
+import {
+  chooseOption,
+  getButton,
+  getField,
+  getInput,
+  getText,
+  setDevice,
+} from '@/test/browser/support/phone';
 import { buildCandidateItem, SITE_POINT } from '@/test/support/push-items';
 
 const POINT_30_M_AWAY = offsetPoint(SITE_POINT, 0, 30);
@@ -13,9 +20,14 @@ async function startCapture(page: Page) {
   await getButton(page, 'Capture surveyed location').click();
 }
 
-test('a captured location reaches the server with its accuracy and mocked flag', async ({ org, openPhone }) => {
+test('a captured location reaches the server with its accuracy and mocked flag', async ({
+  org,
+  openPhone,
+}) => {
   await seedJob(org);
-  const page = await openPhone(org.surveyor, { device: { position: POINT_30_M_AWAY, gpsAccuracyM: 8, isMocked: true } });
+  const page = await openPhone(org.surveyor, {
+    device: { position: POINT_30_M_AWAY, gpsAccuracyM: 8, isMocked: true },
+  });
   await openJob(page);
   await captureLocation(page);
 
@@ -27,7 +39,9 @@ test('a captured location reaches the server with its accuracy and mocked flag',
 
 test('the fifth alternate is the last', async ({ org, openPhone }) => {
   const { siteId } = await seedJob(org);
-  await org.coordinator.seedItems([...'ABCD'].map((label) => buildCandidateItem(siteId, { label })));
+  await org.coordinator.seedItems(
+    [...'ABCD'].map((label) => buildCandidateItem(siteId, { label })),
+  );
   const page = await openPhone(org.surveyor);
   await openJob(page);
   await getButton(page, 'Add an alternate').click();
@@ -49,7 +63,9 @@ test('an alternate is promoted to primary', async ({ org, openPhone }) => {
   await chooseOption(page, 'Label', 'Primary');
   await getButton(page, 'Save').click();
 
-  await expect.poll(() => org.coordinator.pullRecord('candidate', alternate.entityId)).toMatchObject({ kind: 'primary' });
+  await expect
+    .poll(() => org.coordinator.pullRecord('candidate', alternate.entityId))
+    .toMatchObject({ kind: 'primary' });
 });
 
 test('capture names each reason for refusing a position', async ({ org, openPhone }) => {
@@ -75,7 +91,10 @@ test('capture names each reason for refusing a position', async ({ org, openPhon
   await expect(getButton(page, 'Use this position')).toBeEnabled();
 });
 
-test('without a fix, capture times out and the form keeps its input', async ({ org, openPhone }) => {
+test('without a fix, capture times out and the form keeps its input', async ({
+  org,
+  openPhone,
+}) => {
   await seedJob(org);
   const page = await openPhone(org.surveyor, { device: { gpsMode: 'none' } });
   await page.clock.install();
@@ -93,7 +112,10 @@ test('without a fix, capture times out and the form keeps its input', async ({ o
   await expect(getInput(page, 'Latitude')).toHaveValue('39.76');
 });
 
-test('a captured position survives a rotation, and Back asks before dropping it', async ({ org, openPhone }) => {
+test('a captured position survives a rotation, and Back asks before dropping it', async ({
+  org,
+  openPhone,
+}) => {
   await seedJob(org);
   const page = await openPhone(org.surveyor);
   await startCapture(page);

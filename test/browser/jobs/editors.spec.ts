@@ -1,12 +1,33 @@
 import { expect } from '@playwright/test';
 import { test } from '@/test/browser/support/fixtures';
-import { createJob, createSite, getRow, openJob, pickFromSheet, seedJob, returnToJobs, waitForPendingCount } from '@/test/browser/support/jobs';
-import { chooseOption, getButton, getField, getInput, getText, openTab } from '@/test/browser/support/phone';
+import {
+  createJob,
+  createSite,
+  getRow,
+  openJob,
+  pickFromSheet,
+  seedJob,
+  returnToJobs,
+  waitForPendingCount,
+} from '@/test/browser/support/jobs';
+import {
+  chooseOption,
+  getButton,
+  getField,
+  getInput,
+  getText,
+  openTab,
+} from '@/test/browser/support/phone';
 import { buildSiteItem, SITE_POINT } from '@/test/support/push-items';
 
-test('acceptance check 2: a new job appears under Assigned, with its notification', async ({ org, server, openPhone }) => {
+test('acceptance check 2: a new job appears under Assigned, with its notification', async ({
+  org,
+  server,
+  openPhone,
+}) => {
   const phone = await openPhone(org.surveyor);
-  const pullPushToken = async () => (await org.surveyor.pullRecord('user', org.surveyor.id)).pushToken;
+  const pullPushToken = async () =>
+    (await org.surveyor.pullRecord('user', org.surveyor.id)).pushToken;
   await expect.poll(pullPushToken).not.toBeNull();
   const pushToken = await pullPushToken();
 
@@ -23,7 +44,10 @@ test('acceptance check 2: a new job appears under Assigned, with its notificatio
   await expect(getText(phone, 'New job assigned')).toBeVisible();
 });
 
-test('a new site takes pasted DMS coordinates, and a double tap saves it once', async ({ org, openPhone }) => {
+test('a new site takes pasted DMS coordinates, and a double tap saves it once', async ({
+  org,
+  openPhone,
+}) => {
   const page = await openPhone(org.coordinator);
   await getButton(page, 'New site').click();
   await getInput(page, 'Site code').fill('DEN-0101');
@@ -37,7 +61,10 @@ test('a new site takes pasted DMS coordinates, and a double tap saves it once', 
   await waitForPendingCount(page, 0);
 
   const { site, candidate } = (await org.coordinator.pullAll()).changes;
-  const point = { plannedLat: expect.closeTo(SITE_POINT.lat, 6), plannedLng: expect.closeTo(SITE_POINT.lng, 6) };
+  const point = {
+    plannedLat: expect.closeTo(SITE_POINT.lat, 6),
+    plannedLng: expect.closeTo(SITE_POINT.lng, 6),
+  };
   expect(site).toMatchObject([{ ...point, code: 'DEN-0101', geofenceRadiusM: 80 }]);
   expect(candidate).toMatchObject([{ ...point, kind: 'primary' }]);
 });
@@ -97,5 +124,7 @@ test('the office reassigns a job and moves its due date', async ({ org, openPhon
   await getButton(page, 'Save').click();
 
   await expect(getText(page, 'Due Apr 1, 2099')).toBeVisible();
-  await expect.poll(() => org.installer.pullRecord('job', jobId)).toMatchObject({ assigneeId: org.installer.id, dueDate: '2099-04-01' });
+  await expect
+    .poll(() => org.installer.pullRecord('job', jobId))
+    .toMatchObject({ assigneeId: org.installer.id, dueDate: '2099-04-01' });
 });

@@ -1,13 +1,32 @@
 import { expect } from '@playwright/test';
 import { test } from '@/test/browser/support/fixtures';
-import { captureLocation, getRow, getSyncBadge, openJob, pickFromSheet, returnToJobs, seedJob, waitForPendingCount } from '@/test/browser/support/jobs';
-import { chooseOption, getButton, getText, openTab, setDevice, submitSignIn } from '@/test/browser/support/phone';
+import {
+  captureLocation,
+  getRow,
+  getSyncBadge,
+  openJob,
+  pickFromSheet,
+  returnToJobs,
+  seedJob,
+  waitForPendingCount,
+} from '@/test/browser/support/jobs';
+import {
+  chooseOption,
+  getButton,
+  getText,
+  setDevice,
+  submitSignIn,
+} from '@/test/browser/support/phone';
 import { buildJobItem, buildSiteItem, buildUpdateItem } from '@/test/support/push-items';
 
 test('the office narrows the list by count card, filter and search', async ({ org, openPhone }) => {
   await seedJob(org, { dueDate: '2020-01-01' }, { name: 'Late audit' });
   await seedJob(org, { dueDate: '2099-01-01', type: 'wifi_install' }, { name: 'Cafe install' });
-  await seedJob(org, { dueDate: '2099-01-01', assigneeId: org.installer.id }, { name: 'Depot audit' });
+  await seedJob(
+    org,
+    { dueDate: '2099-01-01', assigneeId: org.installer.id },
+    { name: 'Depot audit' },
+  );
   const page = await openPhone(org.coordinator);
   const rows = getRow(page, 'DEN-');
 
@@ -27,8 +46,13 @@ test('the office narrows the list by count card, filter and search', async ({ or
 });
 
 test('the list loads further pages as it scrolls', async ({ org, openPhone }) => {
-  const sites = Array.from({ length: 60 }, (_, index) => buildSiteItem({ code: `DEN-${100 + index}` }));
-  await org.coordinator.seedItems([...sites, ...sites.map(({ entityId }) => buildJobItem(entityId, org.surveyor.id))]);
+  const sites = Array.from({ length: 60 }, (_, index) =>
+    buildSiteItem({ code: `DEN-${100 + index}` }),
+  );
+  await org.coordinator.seedItems([
+    ...sites,
+    ...sites.map(({ entityId }) => buildJobItem(entityId, org.surveyor.id)),
+  ]);
   const page = await openPhone(org.surveyor);
   await getRow(page, 'DEN-100').hover();
   await expect(async () => {
@@ -45,7 +69,10 @@ test('a due date is the same day in every time zone', async ({ org, openPhone })
   }
 });
 
-test('"No jobs assigned" waits for an interrupted first sync to complete', async ({ org, openPhone }) => {
+test('"No jobs assigned" waits for an interrupted first sync to complete', async ({
+  org,
+  openPhone,
+}) => {
   const page = await openPhone(null);
   await page.route(
     ({ pathname }) => pathname === '/sync',
@@ -86,8 +113,12 @@ test('a draft stays reachable after its job is reassigned', async ({ org, openPh
   const page = await openPhone(org.surveyor);
   await openJob(page);
   await getButton(page, 'Start survey').click();
-  await expect.poll(() => org.coordinator.pullRecord('job', jobId)).toMatchObject({ status: 'in_progress' });
-  await org.coordinator.seedItems([buildUpdateItem('job', jobId, { assigneeId: org.installer.id })]);
+  await expect
+    .poll(() => org.coordinator.pullRecord('job', jobId))
+    .toMatchObject({ status: 'in_progress' });
+  await org.coordinator.seedItems([
+    buildUpdateItem('job', jobId, { assigneeId: org.installer.id }),
+  ]);
 
   await page.goto('/');
   await expect(getText(page, 'Your drafts for cancelled or reassigned jobs')).toBeVisible();

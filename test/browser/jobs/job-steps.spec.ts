@@ -3,7 +3,12 @@ import { test } from '@/test/browser/support/fixtures';
 import { openJob, returnToJobs, seedJob, waitForPendingCount } from '@/test/browser/support/jobs';
 import { getButton, getField, getInput, getText, setDevice } from '@/test/browser/support/phone';
 import { takePhotos } from '@/test/browser/support/photos';
-import { buildCreateItem, buildUpdateItem, POINT_400_M_AWAY, SITE_POINT } from '@/test/support/push-items';
+import {
+  buildCreateItem,
+  buildUpdateItem,
+  POINT_400_M_AWAY,
+  SITE_POINT,
+} from '@/test/support/push-items';
 import type { TestOrg } from '@/test/support/server-org';
 import { CBRS_ANSWERS } from '@/test/support/survey-answers';
 
@@ -34,7 +39,10 @@ async function seedSurveyedJob(org: TestOrg) {
   return jobId;
 }
 
-test('the survey opens on the second tap, and a double tap makes one draft', async ({ org, openPhone }) => {
+test('the survey opens on the second tap, and a double tap makes one draft', async ({
+  org,
+  openPhone,
+}) => {
   await seedJob(org, { type: 'cbrs_survey' });
   const page = await openPhone(org.surveyor);
   await openJob(page);
@@ -56,15 +64,24 @@ test('Submit waits for an accurate fix, then continues by itself', async ({ org,
   await setDevice(page, { gpsAccuracyM: 12 });
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await expect.poll(() => org.coordinator.pullRecord('job', jobId)).toMatchObject({ status: 'submitted', gpsAccuracyM: 12, insideGeofence: true });
+  await expect
+    .poll(() => org.coordinator.pullRecord('job', jobId))
+    .toMatchObject({ status: 'submitted', gpsAccuracyM: 12, insideGeofence: true });
   await returnToJobs(page);
   await waitForPendingCount(page, 0);
 });
 
-test("a returned job keeps the reviewer's note in view during the correction", async ({ org, openPhone }) => {
+test("a returned job keeps the reviewer's note in view during the correction", async ({
+  org,
+  openPhone,
+}) => {
   const jobId = await seedSurveyedJob(org);
-  await org.surveyor.seedItems([buildUpdateItem('job', jobId, { status: 'submitted', ...SITE_POINT })]);
-  await org.coordinator.seedItems([buildUpdateItem('job', jobId, { status: 'returned', reviewNote: 'Check the azimuth' })]);
+  await org.surveyor.seedItems([
+    buildUpdateItem('job', jobId, { status: 'submitted', ...SITE_POINT }),
+  ]);
+  await org.coordinator.seedItems([
+    buildUpdateItem('job', jobId, { status: 'returned', reviewNote: 'Check the azimuth' }),
+  ]);
   const page = await openPhone(org.surveyor);
   await openJob(page);
   await getButton(page, 'Correct survey').click();
@@ -100,12 +117,22 @@ test('a failed visit outside the geofence needs an override reason', async ({ or
   await expect
     .poll(async () => (await org.coordinator.pullAll()).changes)
     .toMatchObject({
-      job: [{ status: 'submitted', failedVisitReason: 'Gate locked', insideGeofence: false, overrideReason: 'The gate is at the road' }],
+      job: [
+        {
+          status: 'submitted',
+          failedVisitReason: 'Gate locked',
+          insideGeofence: false,
+          overrideReason: 'The gate is at the road',
+        },
+      ],
       photo: [{ fieldKey: 'failedVisit', remoteUrl: expect.any(String) }],
     });
 });
 
-test('denied location blocks Submit, links to settings and keeps the input', async ({ org, openPhone }) => {
+test('denied location blocks Submit, links to settings and keeps the input', async ({
+  org,
+  openPhone,
+}) => {
   await seedJob(org);
   const page = await openPhone(org.surveyor, { device: { permissions: { location: 'denied' } } });
   await fillFailedVisit(page);
