@@ -1,3 +1,5 @@
+// First, because it compiles only the schemas that are defined after it.
+import 'zod/compile';
 import { exitWithError } from '@/server/exit-with-error';
 import { readSettings } from '@/server/settings';
 import { startServer } from '@/server/start-server';

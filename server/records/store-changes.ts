@@ -1,6 +1,7 @@
 import type { TaggedRecord } from '@/domain/records/entities';
 import type { EntityName } from '@/domain/records/entity-name';
 import type { Audience } from '@/domain/sync/audience';
+import type { Payload } from '@/domain/sync/protocol';
 import type { Transaction } from '@/server/database/connection';
 import { queryPrepared } from '@/server/database/prepared-statement';
 import { RECORD_SQL } from '@/server/records/record-sql';
@@ -30,12 +31,25 @@ function buildStatement({ entity, isNew }: Batch, rowsParameter: string): string
        where stored.id = input.id and stored.org_id is not distinct from $1`;
 }
 
+/** Omits null fields: PostgreSQL reads a missing key as null, and parses each key that is present. */
+function buildRow({ record, audience }: Change, ordinal: number): object {
+  const row: Record<string, unknown> = { ordinal, audience: audience ?? undefined };
+  for (const field in record) {
+    const value = (record as Payload)[field];
+    if (value !== null) {
+      row[field] = value;
+    }
+  }
+  return row;
+}
+
 function groupChanges(changes: readonly Change[]): Batch[] {
   const batches = new Map<string, Batch>();
-  changes.forEach(({ entity, record, isNew, audience }, index) => {
+  changes.forEach((change, index) => {
+    const { entity, isNew } = change;
     const key = `${entity}/${isNew}`;
     const batch = batches.get(key) ?? { entity, isNew, rows: [] };
-    batch.rows.push({ ...record, audience, ordinal: index + 1 });
+    batch.rows.push(buildRow(change, index + 1));
     batches.set(key, batch);
   });
   // The same set of batches gives the same prepared statement.

@@ -5,43 +5,43 @@ import { prefetchItems } from '@/domain/sync/prefetch-items';
 import type { PushResponse } from '@/domain/sync/protocol';
 import type { Database } from '@/server/database/connection';
 import { runTransaction } from '@/server/database/transaction';
-import { writeRecords } from '@/server/records/write-records';
+import { writeRecords, type WriteContext } from '@/server/records/write-records';
 import { ReceiptStore } from '@/server/sync/receipts';
 
 export type Push = { readonly actor: Actor; readonly entries: readonly PushEntry[] };
+type Pushes = readonly [Push, ...Push[]];
 
-/** Applies pushes of one org in order, and commits their changes and receipts together. */
-export function commitPushes(
-  database: Database,
-  pushes: readonly [Push, ...Push[]],
+async function applyPushes(
+  pushes: Pushes,
+  receipts: ReceiptStore,
+  context: WriteContext,
 ): Promise<PushResponse[]> {
-  const firstActor = pushes[0].actor;
   const receiptKeys = pushes.flatMap(({ actor, entries }) =>
     entries.flatMap(({ id }) => (id === undefined ? [] : { userId: actor.id, itemId: id })),
   );
+  // One prefetch saves each of several pushes its own. It changes no result, whoever its actor is.
+  const sharedItems =
+    pushes.length > 1 ? pushes.flatMap(({ entries }) => listValidItems(entries)) : [];
+  await Promise.all([
+    receipts.loadReceipts(receiptKeys),
+    prefetchItems(sharedItems, { ...context, actor: pushes[0].actor }),
+  ]);
+  const responses: PushResponse[] = [];
+  for (const { actor, entries } of pushes) {
+    const outcome = await applyPush(entries, receipts.getReceipts(actor.id), { ...context, actor });
+    receipts.addReceipts(actor.id, outcome.newReceipts);
+    responses.push({ results: outcome.results, serverTime: context.now });
+  }
+  await receipts.storeAddedReceipts();
+  return responses;
+}
+
+/** Applies pushes of one org in order, and commits their changes and receipts together. */
+export function commitPushes(database: Database, pushes: Pushes): Promise<PushResponse[]> {
   return runTransaction(database, (transaction) =>
-    writeRecords(transaction, firstActor.orgId, async (context) => {
-      const receipts = new ReceiptStore(transaction);
-      await receipts.loadReceipts(receiptKeys);
-      if (pushes.length > 1) {
-        // Saves each push its own queries. A prefetch changes no result, whoever its actor is.
-        await prefetchItems(listValidItems(pushes.flatMap(({ entries }) => entries)), {
-          ...context,
-          actor: firstActor,
-        });
-      }
-      const responses: PushResponse[] = [];
-      for (const { actor, entries } of pushes) {
-        const { results, newReceipts } = await applyPush(entries, receipts.getReceipts(actor.id), {
-          ...context,
-          actor,
-        });
-        receipts.addReceipts(actor.id, newReceipts);
-        responses.push({ results, serverTime: context.now });
-      }
-      await receipts.storeAddedReceipts();
-      return responses;
-    }),
+    writeRecords(transaction, pushes[0].actor.orgId, (context) =>
+      applyPushes(pushes, new ReceiptStore(transaction), context),
+    ),
   );
 }
 

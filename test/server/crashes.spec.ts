@@ -135,17 +135,17 @@ test('a photo that does not fit on the disk leaves no file, and one that fits is
   expect((await org.surveyor.uploadPhoto(upload, await createNoiseJpeg(32, 32))).status).toBe(200);
 });
 
-test.for([['the server', SERVER_COMMAND]])(
-  'SIGTERM to %s finishes the request in flight',
-  async ([, command]) => {
-    const { server, org } = await startScenario({ command });
-    const lock = await holdLock(environment, 'lock table sites in share mode');
-    const result = org.admin.pushItem(buildSiteItem());
-    await lock.waitForBlocked();
-    const exitCode = server.stop('SIGTERM');
-    await waitUntil(() => server.getOutput().includes('stopping'));
-    await lock.release();
-    expect((await result).status).toBe('ok');
-    expect(await exitCode).toBe(0);
-  },
-);
+test.for([
+  ['the server', SERVER_COMMAND],
+  ['npm', ['npm', 'run', 'server']],
+])('SIGTERM to %s finishes the request in flight', async ([, command]) => {
+  const { server, org } = await startScenario({ command });
+  const lock = await holdLock(environment, 'lock table sites in share mode');
+  const result = org.admin.pushItem(buildSiteItem());
+  await lock.waitForBlocked();
+  const exitCode = server.stop('SIGTERM');
+  await waitUntil(() => server.getOutput().includes('stopping'));
+  await lock.release();
+  expect((await result).status).toBe('ok');
+  expect(await exitCode).toBe(0);
+});
