@@ -5,6 +5,8 @@ import { MAX_HEIGHT_M, MAX_IDENTIFIER_LENGTH, MAX_TEXT_LENGTH } from '@/domain/l
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 const MAC_PATTERN = /^[0-9A-F]{2}(:[0-9A-F]{2}){5}$/i;
 const FOUR_DIGIT_YEAR = /^[1-8]\d{3}-/;
+/** The ending of an instant that is already in `Date.toISOString` form. */
+const UTC_MILLISECONDS = /\.\d{3}Z$/;
 
 export function isMacAddress(text: string): boolean {
   return MAC_PATTERN.test(text);
@@ -35,7 +37,9 @@ export const idSchema = z.guid().toLowerCase();
 export const instantSchema = z.iso
   .datetime({ offset: true })
   .regex(FOUR_DIGIT_YEAR)
-  .transform((instant) => new Date(instant).toISOString());
+  .transform((instant) =>
+    UTC_MILLISECONDS.test(instant) ? instant : new Date(instant).toISOString(),
+  );
 export const calendarDateSchema = z.iso.date().regex(FOUR_DIGIT_YEAR);
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

@@ -45,11 +45,13 @@ async function applyEntries(
 /**
  * Applies a push to `context.records`. An entry whose id is in `receipts`, or earlier in
  * `entries`, gets its first result again and has no effect.
+ * When `afterGroup` is called, no change made so far can be rolled back any more.
  */
 export async function applyPush(
   entries: readonly PushEntry[],
   receipts: Receipts,
   context: RuleContext,
+  afterGroup?: () => Promise<void>,
 ): Promise<PushOutcome> {
   // An entry without an id is its own key, and so is never a replay.
   const results = new Map<string | PushEntry, PushResult>(receipts);
@@ -76,6 +78,7 @@ export async function applyPush(
         newReceipts.set(entry.id, result);
       }
     }
+    await afterGroup?.();
   }
 
   for (const { entity, op, entityId } of newItems) {

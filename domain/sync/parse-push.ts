@@ -30,5 +30,8 @@ export function groupPushEntries(entries: readonly PushEntry[]): PushEntry[][] {
 }
 
 export function listValidItems(entries: readonly PushEntry[]): PushItem[] {
-  return entries.flatMap(({ validation }) => (validation.isValid ? [validation.value] : []));
+  return entries
+    .map(({ validation }) => validation)
+    .filter((validation) => validation.isValid)
+    .map(({ value }) => value);
 }

@@ -75,7 +75,9 @@ export class UnitOfWork {
     entity: Entity,
     id: string,
   ): Promise<EntityRecord<Entity> | null> {
-    await this.prefetch([{ entity, field: 'id', value: id }]);
+    if (!this.getIndex(entity, 'id').loadedValues.has(id)) {
+      await this.prefetch([{ entity, field: 'id', value: id }]);
+    }
     return this.peekRecord(entity, id);
   }
 
@@ -84,9 +86,11 @@ export class UnitOfWork {
     field: Exclude<LookupField<Entity>, 'id'>,
     value: string,
   ): Promise<EntityRecord<Entity>[]> {
-    await this.prefetch([{ entity, field, value }]);
-    const ids = this.getIndex(entity, field).idsByValue.get(value) ?? [];
-    return [...ids].flatMap((id) => {
+    const { loadedValues, idsByValue } = this.getIndex(entity, field);
+    if (!loadedValues.has(value)) {
+      await this.prefetch([{ entity, field, value }]);
+    }
+    return [...(idsByValue.get(value) ?? [])].flatMap((id) => {
       const record = this.peekRecord(entity, id);
       return record && (record as Payload)[field] === value ? [record] : [];
     });
@@ -118,10 +122,10 @@ export class UnitOfWork {
     }
   }
 
-  /** The last version of each record that was put, in order of first change. */
-  listChanges(): TaggedRecord[] {
+  /** The last version of each record that was put since `savepoint`, in order of first change. */
+  listChanges(savepoint = 0): TaggedRecord[] {
     const changes = new Map<string, TaggedRecord>();
-    for (const { change } of this.undoLog) {
+    for (const { change } of this.undoLog.slice(savepoint)) {
       changes.set(`${change.entity}/${change.record.id}`, change);
     }
     return [...changes.values()];

@@ -13,7 +13,7 @@ export const MAIL_TEXTS: Record<Language, Record<MailKind, (values: MailValues) 
       paragraphs: [
         `Your invitation code is ${code}`,
         `${userName}, you have been invited to join ${orgName} on Mastline.`,
-        `Open the app and accept the invitation from the sign-in screen, with this email address and the code. The code works once and expires in ${INVITATION_LIFETIME_DAYS} days.`,
+        `Open the app, tap “I have a code”, and enter this email address and the code. The code works once and expires in ${INVITATION_LIFETIME_DAYS} days.`,
       ],
     }),
     password_reset: ({ orgName, code }) => ({
@@ -38,7 +38,7 @@ export const MAIL_TEXTS: Record<Language, Record<MailKind, (values: MailValues) 
       paragraphs: [
         `Tu código de invitación es ${code}`,
         `${userName}, te han invitado a unirte a ${orgName} en Mastline.`,
-        `Abre la aplicación y acepta la invitación desde la pantalla de inicio de sesión, con este correo y el código. El código sirve una sola vez y vence en ${INVITATION_LIFETIME_DAYS} días.`,
+        `Abre la aplicación, toca «Tengo un código» y escribe este correo y el código. El código sirve una sola vez y vence en ${INVITATION_LIFETIME_DAYS} días.`,
       ],
     }),
     password_reset: ({ orgName, code }) => ({

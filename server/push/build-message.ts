@@ -36,6 +36,7 @@ export function buildMessage(push: DuePush, pushToken: string): ExpoPushMessage 
     to: pushToken,
     ...buildText(push),
     data: { notificationId: id, kind, refId, count: push.notificationIds.length },
+    channelId: 'default',
     sound: 'default',
     priority: 'high',
   };

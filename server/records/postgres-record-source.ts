@@ -38,12 +38,15 @@ export class PostgresRecordSource implements RecordSource {
     );
     return rows.map(({ entity, json }) => {
       const record: EntityRecord = JSON.parse(json);
-      this.loadedRecords.set(`${entity}/${record.id}`, record);
+      this.loadedRecords.set(
+        `${entity}/${record.id}`,
+        this.getLoadedRecord(entity, record.id) ?? record,
+      );
       return tagRecord(entity, record);
     });
   }
 
-  /** The stored version of a record that `loadRecords` has returned. */
+  /** The first version of a record that `loadRecords` returned. */
   getLoadedRecord<Entity extends EntityName>(
     entity: Entity,
     id: string,

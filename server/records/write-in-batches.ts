@@ -1,17 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, lte, sql } from 'drizzle-orm';
-import { UnitOfWork } from '@/domain/sync/unit-of-work';
 import type { Database, Transaction } from '@/server/database/connection';
 import { orgClocks } from '@/server/database/schema/orgs';
 import { runTransaction } from '@/server/database/transaction';
-import { PostgresRecordSource } from '@/server/records/postgres-record-source';
-import { storeChanges } from '@/server/records/store-changes';
-import {
-  listChanges,
-  lockOrg,
-  writeRecords,
-  type WriteContext,
-} from '@/server/records/write-records';
+import { ChangeWriter } from '@/server/records/change-writer';
+import { lockOrg, writeRecords, type WriteContext } from '@/server/records/write-records';
 
 export type BatchWriter = (batchWork: (context: WriteContext) => Promise<void>) => Promise<void>;
 type BatchedWork<Result> = (transaction: Transaction, writeBatch: BatchWriter) => Promise<Result>;
@@ -52,12 +45,10 @@ async function writeWithoutLock<Result>(
   let lastStamp = baseStamp;
 
   const result = await work(transaction, async (batchWork) => {
-    const source = new PostgresRecordSource(transaction, orgId);
-    const records = new UnitOfWork(orgId, source);
-    await batchWork({ records, now, createId: randomUUID });
-    const changes = await listChanges(records, source);
-    await storeChanges(transaction, orgId, changes, lastStamp);
-    lastStamp += changes.length;
+    const writer = new ChangeWriter(transaction, orgId, lastStamp);
+    await batchWork({ records: writer.records, now, createId: randomUUID });
+    await writer.storeRemainingChanges();
+    lastStamp += writer.storedChanges.length;
   });
   if (lastStamp === baseStamp) {
     return result;

@@ -2,14 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { User } from '@/domain/records/user';
 import type { RuleContext } from '@/domain/rules/rule';
-import { getAudience } from '@/domain/sync/audience';
-import { UnitOfWork } from '@/domain/sync/unit-of-work';
 import type { Transaction } from '@/server/database/connection';
 import { queryPrepared } from '@/server/database/prepared-statement';
 import { users } from '@/server/database/schema/orgs';
 import { enqueuePushes } from '@/server/push/enqueue-pushes';
-import { PostgresRecordSource } from '@/server/records/postgres-record-source';
-import { storeChanges, type Change } from '@/server/records/store-changes';
+import { ChangeWriter } from '@/server/records/change-writer';
 
 /** With an `actor`, this is the context that the domain rules take. */
 export type WriteContext = Omit<RuleContext, 'actor'>;
@@ -25,18 +22,6 @@ export async function lockOrg(transaction: Transaction, orgId: string): Promise<
     throw new Error(`No org has the id ${orgId}.`);
   }
   return clock.now.toISOString();
-}
-
-export async function listChanges(
-  records: UnitOfWork,
-  source: PostgresRecordSource,
-): Promise<Change[]> {
-  const changes: Change[] = [];
-  for (const tagged of records.listChanges()) {
-    const isNew = !source.getLoadedRecord(tagged.entity, tagged.record.id);
-    changes.push({ isNew, audience: await getAudience(tagged, records), ...tagged });
-  }
-  return changes;
 }
 
 /** Clears `pushToken` from `user`, unless the user has registered a different one. */
@@ -77,23 +62,25 @@ async function claimPushToken(
 export async function writeRecords<Result>(
   transaction: Transaction,
   orgId: string,
-  work: (context: WriteContext) => Promise<Result>,
+  work: (context: WriteContext, writer: ChangeWriter) => Promise<Result>,
 ): Promise<Result> {
   const now = await lockOrg(transaction, orgId);
-  const source = new PostgresRecordSource(transaction, orgId);
-  const records = new UnitOfWork(orgId, source);
-  const result = await work({ records, now, createId: randomUUID });
+  const writer = new ChangeWriter(transaction, orgId);
+  const { records, source } = writer;
+  const result = await work({ records, now, createId: randomUUID }, writer).finally(() =>
+    writer.waitForChunks(),
+  );
+  await writer.storeRemainingChanges();
 
-  const changes = await listChanges(records, source);
-  await storeChanges(transaction, orgId, changes);
+  const newNotifications = writer.storedChanges.filter(
+    ({ entity, isNew }) => entity === 'notification' && isNew,
+  );
   await enqueuePushes(
     transaction,
     orgId,
-    changes
-      .filter(({ entity, isNew }) => entity === 'notification' && isNew)
-      .map(({ record }) => record.id),
+    newNotifications.map(({ record }) => record.id),
   );
-  for (const { entity, record } of changes.toReversed()) {
+  for (const { entity, record } of writer.storedChanges.toReversed()) {
     const isNewToken =
       entity === 'user' &&
       record.pushToken !== source.getLoadedRecord(entity, record.id)?.pushToken;

@@ -5,6 +5,7 @@ import { prefetchItems } from '@/domain/sync/prefetch-items';
 import type { PushResponse } from '@/domain/sync/protocol';
 import type { Database } from '@/server/database/connection';
 import { runTransaction } from '@/server/database/transaction';
+import type { ChangeWriter } from '@/server/records/change-writer';
 import { writeRecords, type WriteContext } from '@/server/records/write-records';
 import { ReceiptStore } from '@/server/sync/receipts';
 
@@ -15,6 +16,7 @@ async function applyPushes(
   pushes: Pushes,
   receipts: ReceiptStore,
   context: WriteContext,
+  writer: ChangeWriter,
 ): Promise<PushResponse[]> {
   const receiptKeys = pushes.flatMap(({ actor, entries }) =>
     entries.flatMap(({ id }) => (id === undefined ? [] : { userId: actor.id, itemId: id })),
@@ -28,19 +30,24 @@ async function applyPushes(
   ]);
   const responses: PushResponse[] = [];
   for (const { actor, entries } of pushes) {
-    const outcome = await applyPush(entries, receipts.getReceipts(actor.id), { ...context, actor });
+    const outcome = await applyPush(
+      entries,
+      receipts.getReceipts(actor.id),
+      { ...context, actor },
+      () => writer.storeFullChunk(),
+    );
     receipts.addReceipts(actor.id, outcome.newReceipts);
     responses.push({ results: outcome.results, serverTime: context.now });
   }
-  await receipts.storeAddedReceipts();
+  await Promise.all([writer.storeRemainingChanges(), receipts.storeAddedReceipts()]);
   return responses;
 }
 
 /** Applies pushes of one org in order, and commits their changes and receipts together. */
 export function commitPushes(database: Database, pushes: Pushes): Promise<PushResponse[]> {
   return runTransaction(database, (transaction) =>
-    writeRecords(transaction, pushes[0].actor.orgId, (context) =>
-      applyPushes(pushes, new ReceiptStore(transaction), context),
+    writeRecords(transaction, pushes[0].actor.orgId, (context, writer) =>
+      applyPushes(pushes, new ReceiptStore(transaction), context, writer),
     ),
   );
 }

@@ -135,3 +135,33 @@ test('the server records when it received a record', async ({ server, org }) => 
   ]);
   expect(row.received_at.getTime()).toBeGreaterThanOrEqual(Date.parse(serverTime));
 });
+
+describe('a push that is written in several chunks', () => {
+  const buildSiteItems = () => Array.from({ length: 250 }, () => buildSiteItem());
+
+  test('keeps the last version of a record that changes in two of them', async ({ org }) => {
+    const items = buildSiteItems();
+    await org.admin.seedItems([
+      ...items,
+      buildUpdateItem('site', items[0].entityId, { name: 'New' }),
+    ]);
+    expect((await org.admin.pullRecord('site', items[0].entityId)).name).toBe('New');
+  });
+
+  test('loses only the item whose id another org takes meanwhile', async ({
+    server,
+    org,
+    otherOrg,
+  }) => {
+    const item = buildSiteItem();
+    const lock = await holdLock(server, 'lock table sites in share mode');
+    const results = Promise.all(
+      [org, otherOrg].map(({ admin }) => admin.pushItems([item, ...buildSiteItems()])),
+    );
+    await lock.waitForBlocked(2);
+    await lock.release();
+    expect((await results).flat().filter(({ status }) => status !== 'ok')).toMatchObject([
+      { id: item.id, reason: 'not_found' },
+    ]);
+  });
+});
