@@ -89,6 +89,7 @@ test('assignments over several pushes during an outage arrive after it as one me
 
 test('messages go in batches of up to 100', async ({ server, org, site }) => {
   const pushToken = await registerPushToken(org.coordinator);
+  await waitForMessages(server, pushToken);
   await org.surveyor.seedItems(
     Array.from({ length: 150 }, () =>
       buildCreateItem('message', { siteId: site.siteId, text: 'Hi' }),
