@@ -6,7 +6,7 @@ import { MediaStore } from '@/server/photos/media-store';
 import { startQueue } from '@/server/queue/start-queue';
 import type { Settings } from '@/server/settings';
 
-export type RunningServer = {
+type RunningServer = {
   readonly url: string;
   /** Finishes the requests and jobs in flight, then closes every connection. */
   stop(): Promise<void>;

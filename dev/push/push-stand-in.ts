@@ -15,7 +15,7 @@ const MAX_BATCH_SIZE = 100;
 
 type ErrorCode = NonNullable<ExpoPushErrorReceipt['details']>['error'];
 
-export type PushStandIn = {
+type PushStandIn = {
   /** The value for `EXPO_BASE_URL`. */
   readonly url: string;
   /** The messages that got an `ok` ticket. */

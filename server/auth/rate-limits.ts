@@ -5,7 +5,7 @@ import { rateLimitCounters as counters } from '@/server/database/schema/auth';
 import { ApiError } from '@/server/http/api-error';
 
 /** At most `maxCount` events for `key` within a window. The counters are shared by all processes. */
-export type RateLimit = { readonly key: string; readonly maxCount: number };
+type RateLimit = { readonly key: string; readonly maxCount: number };
 
 const WINDOW_SECONDS = 15 * 60;
 

@@ -9,7 +9,7 @@ import { startPushStandIn } from '@/dev/push/push-stand-in';
 import { openDatabase } from '@/server/database/connection';
 
 /** Runs a statement outside any test database. */
-export async function queryPostgres(statement: string) {
+async function queryPostgres(statement: string) {
   const client = new Client({ connectionString: getPostgresUrl() });
   await client.connect();
   try {
@@ -20,7 +20,7 @@ export async function queryPostgres(statement: string) {
 }
 
 /** An empty database with a random name. */
-export async function createTestDatabase() {
+async function createTestDatabase() {
   const name = `mastline_test_${randomBytes(8).toString('hex')}`;
   await queryPostgres(`create database ${name}`);
   return {
