@@ -91,8 +91,7 @@ export function NativeMapView({
           strokeWidth={STROKE_WIDTH}
         />
       ))}
-      {/* A marker mounted earlier could stop tracking its content before the map has drawn it. */}
-      {isReady && markers.map((marker) => <NativeMarker key={marker.key} marker={marker} />)}
+      {markers.map((marker) => <NativeMarker key={marker.key} marker={marker} />)}
     </MapView>
   );
 }
