@@ -25,8 +25,11 @@ function createProject(platform, testMatch) {
         {
           caller: { name: 'metro', bundler: 'metro', platform },
           presets: ['babel-preset-expo'],
-          // Metro resolves import() itself. Jest needs it rewritten to require().
-          plugins: ['@babel/plugin-transform-dynamic-import'],
+          // Metro implements import() and require.context() itself. Jest needs both rewritten.
+          plugins: [
+            '@babel/plugin-transform-dynamic-import',
+            './test/native/support/require-context-plugin.js',
+          ],
         },
       ],
     },

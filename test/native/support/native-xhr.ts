@@ -1,5 +1,5 @@
 type Request = { method: string; url: string; headers: Record<string, string>; body: unknown };
-type Response = { status: number; contentType: string; body: string };
+type Response = { status: number; contentType: string; body: string | Uint8Array };
 
 /** Answers each request. A rejection is a network error. */
 export const handleRequest = jest.fn<Promise<Response>, [Request]>();
@@ -9,6 +9,7 @@ class MockXmlHttpRequest {
   onloadend = null;
   onerror = null;
   status = 0;
+  response = null;
   responseText = '';
   private contentType = '';
   private request: Request;
@@ -34,7 +35,8 @@ class MockXmlHttpRequest {
       (response) => {
         this.status = response.status;
         this.contentType = response.contentType;
-        this.responseText = response.body;
+        this.response = response.body;
+        this.responseText = String(response.body);
         this.onloadend?.();
       },
       (error) => this.onerror(error),
