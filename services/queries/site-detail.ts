@@ -19,7 +19,7 @@ export type SiteDetail = {
   readonly surveys: readonly SurveyResponse[];
 };
 
-function compareCandidates(first: Candidate, second: Candidate): number {
+export function compareCandidates(first: Candidate, second: Candidate): number {
   return (
     Number(second.kind === 'primary') - Number(first.kind === 'primary') ||
     first.label.localeCompare(second.label)
