@@ -82,3 +82,9 @@ for (const platform of ['android', 'ios'] as const) {
     });
   });
 }
+
+it('refuses to bundle a release for a plain-HTTP server', () => {
+  const command = ['expo', 'export', `--output-dir=${createTemporaryDirectory()}`];
+  const env = { SERVER_URL: 'http://mastline.example.com' };
+  assert.throws(() => runExpoCommand(command, { env }), /SERVER_URL must use https/);
+});

@@ -14,14 +14,21 @@ export const CHECK_SETTINGS = {
   GOOGLE_SERVICES_FILE: '',
 };
 
-/** Runs an installed Expo command without network access and returns its standard output. */
-export function runExpoCommand(command: readonly string[], cwd = process.cwd()): string {
-  return execFileSync('npx', ['--no', '--', ...command], {
+type CommandOptions = { readonly cwd?: string; readonly env?: Partial<typeof CHECK_SETTINGS> };
+
+/** Runs an installed Expo command without network access. A failure throws with its stderr. */
+export function runExpoCommand(
+  command: readonly string[],
+  { cwd, env }: CommandOptions = {},
+): void {
+  execFileSync('npx', ['--no', '--', ...command], {
     cwd,
     encoding: 'utf8',
+    stdio: 'pipe',
     env: {
       ...process.env,
       ...CHECK_SETTINGS,
+      ...env,
       CI: '1',
       EXPO_NO_DOTENV: '1',
       EXPO_NO_TELEMETRY: '1',

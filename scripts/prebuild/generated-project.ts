@@ -21,6 +21,6 @@ export function generateProject(): GeneratedProject {
     cpSync(input, path.join(directory, input), { recursive: true });
   }
   symlinkSync(path.resolve('node_modules'), path.join(directory, 'node_modules'));
-  runExpoCommand(['expo', 'prebuild', '--no-install'], directory);
+  runExpoCommand(['expo', 'prebuild', '--no-install'], { cwd: directory });
   return { readText: (filePath) => readFileSync(path.join(directory, filePath), 'utf8') };
 }
