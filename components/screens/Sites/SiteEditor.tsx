@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { Controlled } from '@/components/Input/Controlled';
+import { NumberField } from '@/components/Input/NumberField';
 import { TextField } from '@/components/Input/TextField';
 import { ScrollScreen } from '@/components/Layout/ScrollScreen';
 import { PlannedPointFields } from '@/components/Location/PlannedPointFields';
-import { RadiusField } from '@/components/Location/RadiusField';
-import { formatRadius, parseRadius } from '@/domain/geo/radius-text';
+import { formatRadius } from '@/domain/geo/format-radius';
+import { parseRadius } from '@/domain/geo/parse-radius';
 import { siteSchema, type Site } from '@/domain/records/site';
 import { plannedPointFormSchema, toPlannedPointTexts } from '@/domain/sites/planned-point-form';
 import { buildNewSiteWrites } from '@/domain/sites/site-writes';
@@ -87,9 +88,9 @@ export function SiteEditor({ site }: { readonly site: Site | null }): ReactEleme
       <Card>
         <Controlled control={form.control} name="geofenceRadiusM">
           {(input) => (
-            <RadiusField
+            <NumberField
               {...input}
-              units={units}
+              unit={units === 'metric' ? 'm' : 'ft'}
               label={t('radius')}
               placeholder={org ? formatRadius(org.geofenceRadiusM, units) : undefined}
               hint={t('editor.radiusHint')}
