@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,6 +32,7 @@ export function SiteEditor({ site }: { readonly site: Site | null }): ReactEleme
   const [units] = useState(useUnits());
   const [newSiteId] = useState(store.createId);
   const [newCandidateId] = useState(store.createId);
+  const [isCreated, setIsCreated] = useState(false);
   const form = useEditorForm({
     schema: plannedPointFormSchema.extend({
       code: fromTypedText(siteSchema.shape.code),
@@ -48,17 +49,22 @@ export function SiteEditor({ site }: { readonly site: Site | null }): ReactEleme
     },
   });
 
-  function saveSite(): Promise<boolean> {
-    return form.submitForm(async (fields) => {
+  async function saveSite(): Promise<void> {
+    const isSaved = await form.submitForm(async (fields) => {
       if (site) {
         await store.save([buildUpdate('site', site, fields)]);
         goBack();
       } else {
         await store.save(buildNewSiteWrites(newSiteId, newCandidateId, fields));
-        router.replace(`/site/${newSiteId}`);
       }
       showSuccessToast(t('editor.saved'));
     });
+    setIsCreated(isSaved && !site);
+  }
+
+  // Only once the form is clean: the unsaved-changes guard cannot resume a replace that leaves its stack.
+  if (isCreated) {
+    return <Redirect href={`/site/${newSiteId}`} />;
   }
 
   return (
