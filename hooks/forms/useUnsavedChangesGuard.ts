@@ -24,7 +24,8 @@ export function useUnsavedChangesGuard(
         isDestructive: true,
       }));
     if (canLeave) {
-      navigation.dispatch(data.action);
+      // By default `source` would be this screen, and a parent stack then ignores a replace.
+      navigation.dispatch({ source: undefined, ...data.action });
     }
   });
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
@@ -7,7 +7,7 @@ import { ChoiceField } from '@/components/Input/ChoiceField';
 import { Controlled } from '@/components/Input/Controlled';
 import { LengthField } from '@/components/Input/LengthField';
 import { TextField } from '@/components/Input/TextField';
-import { QueryScreen } from '@/components/Layout/QueryScreen';
+import { RecordEditorLoader } from '@/components/Layout/RecordEditorLoader';
 import { ScrollScreen } from '@/components/Layout/ScrollScreen';
 import {
   buildOrganizationSchema,
@@ -19,7 +19,6 @@ import { buildUpdate } from '@/domain/sync/write';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useClearanceText } from '@/hooks/survey/useClearanceText';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useRecord } from '@/hooks/useRecord';
 import { useSession } from '@/hooks/useSession';
 import { useUnits } from '@/hooks/useUnits';
 import { showSuccessToast } from '@/store/toasts';
@@ -30,14 +29,13 @@ function OrganizationEditor({ org }: { readonly org: Org }): ReactElement {
   const { getClearanceLabel } = useClearanceText();
   const units = useUnits();
   const goBack = useGoBack();
-  const [original] = useState(org);
   const { control, submitForm } = useEditorForm({
     schema: buildOrganizationSchema(units),
-    defaultValues: toOrganizationValues(original, units),
+    defaultValues: toOrganizationValues(org, units),
   });
 
   async function saveOrganization(fields: Partial<Org>): Promise<void> {
-    await store.save([buildUpdate('org', original, fields)]);
+    await store.save([buildUpdate('org', org, fields)]);
     showSuccessToast(t('common:saved'));
     goBack();
   }
@@ -110,11 +108,10 @@ function OrganizationEditor({ org }: { readonly org: Org }): ReactElement {
 }
 
 export function OrganizationScreen(): ReactElement {
-  const { t } = useTranslation('labels');
   const { user } = useSession();
   return (
-    <QueryScreen title={t('entity.org')} query={useRecord('org', user.orgId)}>
-      {(org) => <OrganizationEditor org={org} />}
-    </QueryScreen>
+    <RecordEditorLoader entity="org" id={user.orgId}>
+      {(org) => org && <OrganizationEditor org={org} />}
+    </RecordEditorLoader>
   );
 }

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
@@ -9,14 +9,13 @@ import { Section } from '@/components/Card/Section';
 import { SwitchRow } from '@/components/Card/SwitchRow';
 import { Controlled } from '@/components/Input/Controlled';
 import { TextField } from '@/components/Input/TextField';
-import { QueryScreen } from '@/components/Layout/QueryScreen';
+import { RecordEditorLoader } from '@/components/Layout/RecordEditorLoader';
 import { ScrollScreen } from '@/components/Layout/ScrollScreen';
 import { RoleField } from '@/components/screens/Admin/RoleField';
 import { userSchema, type User } from '@/domain/records/user';
 import { buildUpdate } from '@/domain/sync/write';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useRecord } from '@/hooks/useRecord';
 import { useSession } from '@/hooks/useSession';
 import { requestPasswordCode } from '@/services/api/account-api';
 import { showSuccessToast } from '@/store/toasts';
@@ -27,16 +26,14 @@ function PersonEditor({ person }: { readonly person: User }): ReactElement {
   const { t, i18n } = useTranslation(['admin', 'common']);
   const { api, store } = useSession();
   const goBack = useGoBack();
-  // The update is relative to what the form started from, so it cannot undo a change synced since.
-  const [original] = useState(person);
   const { control, submitForm } = useEditorForm({
     schema: personSchema,
-    defaultValues: personSchema.parse(original),
+    defaultValues: personSchema.parse(person),
   });
   const email = person.email ?? '';
 
   async function savePerson(fields: Partial<User>): Promise<void> {
-    await store.save([buildUpdate('user', original, fields)]);
+    await store.save([buildUpdate('user', person, fields)]);
     showSuccessToast(t('common:saved'));
     goBack();
   }
@@ -87,11 +84,10 @@ function PersonEditor({ person }: { readonly person: User }): ReactElement {
 }
 
 export function PersonScreen(): ReactElement {
-  const { t } = useTranslation('labels');
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryScreen title={t('entity.user')} query={useRecord('user', id)}>
-      {(person) => <PersonEditor person={person} />}
-    </QueryScreen>
+    <RecordEditorLoader entity="user" id={id}>
+      {(person) => person && <PersonEditor person={person} />}
+    </RecordEditorLoader>
   );
 }

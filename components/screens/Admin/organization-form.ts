@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { formatRadius } from '@/domain/geo/format-radius';
 import { parseRadius } from '@/domain/geo/parse-radius';
 import { CLEARANCE_KEYS, formatClearance, type ClearanceKey } from '@/domain/make-ready/clearances';
 import { allowNull, geofenceRadiusSchema, heightSchema } from '@/domain/records/fields';
 import { orgSchema, type Org, type UnitSystem } from '@/domain/records/org';
 import { fromTypedText } from '@/domain/typed-text';
-import { formatLength, parseLength } from '@/domain/units/length';
+import { parseLength } from '@/domain/units/length';
 
 type TextFieldName = ClearanceKey | 'name' | 'geofenceRadiusM' | 'tileUrlTemplate' | 'sasUserId';
 type OrganizationValues = Record<TextFieldName, string> & Pick<Org, 'units'>;
@@ -20,7 +21,7 @@ export function toOrganizationValues(org: Org, units: UnitSystem): OrganizationV
   return {
     name: org.name,
     units: org.units,
-    geofenceRadiusM: formatLength(org.geofenceRadiusM, units),
+    geofenceRadiusM: formatRadius(org.geofenceRadiusM, units),
     tileUrlTemplate: org.tileUrlTemplate ?? '',
     sasUserId: org.sasUserId ?? '',
     ...mapClearances((key) => {
