@@ -3,8 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/Button/IconButton';
-import { BarcodeCamera } from '@/components/Capture/BarcodeCamera';
+import { LiveCamera } from '@/components/Capture/LiveCamera';
 import { RefusedReadBanner } from '@/components/Capture/RefusedReadBanner';
+import { ScanReticle } from '@/components/Capture/ScanReticle';
 import { Card } from '@/components/Card/Card';
 import { TextField } from '@/components/Input/TextField';
 import { SPACING } from '@/constants/theme';
@@ -28,7 +29,7 @@ function ActiveScanner({ target = 'serial', onLabel }: LabelScannerProps): React
 
   return (
     <View style={styles.scanner}>
-      <BarcodeCamera guidance={t(`scan.guidance.${target}`)} onBarcode={handleFrame} />
+      <LiveCamera guidance={t(`scan.guidance.${target}`)} failureMessage={t('scan.failed.message')} onBarcode={handleFrame}><ScanReticle /></LiveCamera>
       {refusedRead && (
         <RefusedReadBanner
           {...refusedRead}
