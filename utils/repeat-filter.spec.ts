@@ -3,7 +3,12 @@ import { createRepeatFilter } from '@/utils/repeat-filter';
 
 it('passes a value once while it keeps repeating, and again after a pause', () => {
   const isNew = createRepeatFilter(1000);
-  expect([0, 600, 1200, 2200].map((timeMs) => isNew('A', timeMs))).toEqual([true, false, false, true]);
+  expect([0, 600, 1200, 2200].map((timeMs) => isNew('A', timeMs))).toEqual([
+    true,
+    false,
+    false,
+    true,
+  ]);
 });
 
 it('filters alternating values separately', () => {

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { IconButton } from '@/components/Button/IconButton';
 import { LiveCamera } from '@/components/Capture/LiveCamera';
 import { RefusedReadBanner } from '@/components/Capture/RefusedReadBanner';
@@ -19,6 +20,8 @@ function ActiveScanner({ target = 'serial', onLabel }: LabelScannerProps): React
   const { t } = useTranslation('capture');
   const { refusedRead, handleFrame, submitLabel } = useLabelReader(onLabel);
   const [text, setText] = useState('');
+  // A small phone has no room for the banner and the input above the keyboard.
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const isBlank = text.trim() === '';
 
   async function submitText(): Promise<void> {
@@ -29,8 +32,14 @@ function ActiveScanner({ target = 'serial', onLabel }: LabelScannerProps): React
 
   return (
     <View style={styles.scanner}>
-      <LiveCamera guidance={t(`scan.guidance.${target}`)} failureMessage={t('scan.failed.message')} onBarcode={handleFrame}><ScanReticle /></LiveCamera>
-      {refusedRead && (
+      <LiveCamera
+        guidance={t(`scan.guidance.${target}`)}
+        failureMessage={t('scan.failed.message')}
+        onBarcode={handleFrame}
+      >
+        <ScanReticle />
+      </LiveCamera>
+      {refusedRead && !isKeyboardVisible && (
         <RefusedReadBanner
           {...refusedRead}
           target={target}

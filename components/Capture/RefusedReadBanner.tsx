@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button/Button';
 import { Banner } from '@/components/Status/Banner';
 import { AppText } from '@/components/Text/AppText';
@@ -26,7 +27,7 @@ export function RefusedReadBanner({
     >
       {target === 'serial' && !!barcode && (
         <>
-          <AppText variant="mono" numberOfLines={1} style={{ textAlign: 'center' }}>
+          <AppText variant="mono" numberOfLines={1} style={styles.barcode}>
             {barcode}
           </AppText>
           <Button
@@ -39,3 +40,5 @@ export function RefusedReadBanner({
     </Banner>
   );
 }
+
+const styles = StyleSheet.create({ barcode: { textAlign: 'center' } });

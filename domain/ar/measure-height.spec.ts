@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { measureHeight, type HeightMeasurement } from '@/domain/ar/measure-height';
+import {
+  measureHeight,
+  roundMeasurement,
+  type HeightMeasurement,
+} from '@/domain/ar/measure-height';
 import type { Vector3 } from '@/domain/ar/ray';
 
 const BASE: Vector3 = [3, -1.4, -2];
@@ -12,17 +16,24 @@ function getPoint(x: number, y: number, z: number): Vector3 {
 
 function measureScene(target: Vector3, origin: Vector3, cameraPosition = origin) {
   const direction: Vector3 = [target[0] - origin[0], target[1] - origin[1], target[2] - origin[2]];
-  return measureHeight({ position: BASE, cameraPosition }, { origin, direction }) as HeightMeasurement;
+  return measureHeight(
+    { position: BASE, cameraPosition },
+    { origin, direction },
+  ) as HeightMeasurement;
 }
 
 it('measures a known height from any side', () => {
   fc.assert(
-    fc.property(fc.integer({ min: 20, max: 2000 }), fc.integer({ min: 0, max: 628 }), (heightCm, centiradians) => {
-      const heightM = heightCm / 100;
-      const [distanceM, angle] = [2 + heightM * 0.7, centiradians / 100];
-      const camera = getPoint(distanceM * Math.cos(angle), 1.5, distanceM * Math.sin(angle));
-      expect(measureScene(getPoint(0, heightM, 0), camera).heightM).toBeCloseTo(heightM, 6);
-    }),
+    fc.property(
+      fc.integer({ min: 20, max: 2000 }),
+      fc.integer({ min: 0, max: 628 }),
+      (heightCm, centiradians) => {
+        const heightM = heightCm / 100;
+        const [distanceM, angle] = [2 + heightM * 0.7, centiradians / 100];
+        const camera = getPoint(distanceM * Math.cos(angle), 1.5, distanceM * Math.sin(angle));
+        expect(measureScene(getPoint(0, heightM, 0), camera).heightM).toBeCloseTo(heightM, 6);
+      },
+    ),
     { seed: 3 },
   );
 });
@@ -43,7 +54,10 @@ it('estimates an uncertainty that covers a base tap 0.25 degrees off', () => {
   const camera = getPoint(0, 1.5, 8);
   const hitDistanceM = 1.5 / Math.tan(Math.atan2(1.5, 8) - (0.25 * Math.PI) / 180);
   const base = { position: getPoint(0, 0, 8 - hitDistanceM), cameraPosition: camera };
-  const result = measureHeight(base, { origin: camera, direction: [0, 6, -8] }) as HeightMeasurement;
+  const result = measureHeight(base, {
+    origin: camera,
+    direction: [0, 6, -8],
+  }) as HeightMeasurement;
   expect(Math.abs(result.heightM - 7.5)).toBeLessThan(result.uncertaintyM);
 });
 
@@ -56,4 +70,8 @@ it.each([
   ['belowBase', getPoint(0, -1, 0), getPoint(0, 1.5, 8)],
 ])('reports %s for a tap on %j from %j', (problem, target, camera) => {
   expect(measureScene(target, camera)).toEqual({ problem });
+});
+
+it('rounds an imperial measurement to whole inches', () => {
+  expect(roundMeasurement(5.631, 'imperial')).toBe(5.6388);
 });

@@ -1,6 +1,9 @@
 import type { Ray, Vector3 } from '@/domain/ar/ray';
 import { toRadians } from '@/domain/geo/point';
 import { MAX_HEIGHT_M } from '@/domain/limits';
+import type { UnitSystem } from '@/domain/records/org';
+import { roundTo } from '@/domain/units/decimal';
+import { METRES_PER_INCH } from '@/domain/units/length';
 
 /** About four layout points on a phone's screen. */
 const AIM_ERROR_RADIANS = toRadians(0.3);
@@ -69,4 +72,11 @@ export function measureHeight(
   return heightM <= MAX_HEIGHT_M && uncertaintyM <= MAX_UNCERTAINTY_M
     ? { heightM, uncertaintyM, top: [baseX, baseY + heightM, baseZ] }
     : { problem: 'tooFar' };
+}
+
+/** Rounds to whole centimetres or inches, because finer digits would overstate AR's precision. */
+export function roundMeasurement(metres: number, units: UnitSystem): number {
+  return units === 'metric'
+    ? roundTo(metres, 2)
+    : roundTo(Math.round(metres / METRES_PER_INCH) * METRES_PER_INCH, 4);
 }

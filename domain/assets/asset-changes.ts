@@ -46,11 +46,9 @@ export function buildWifiEdit(
   const write = current
     ? buildUpdate('wifiDetail', current, fields)
     : buildCreate('wifiDetail', asset.id, fields);
-  return {
-    siteId: asset.siteId,
-    writes: [write],
-    actions: [{ assetId: asset.id, action: 'edited' }],
-  };
+  // An install stores one MAC on both records, and a correction must reach both.
+  const assetFields = asset.mac === current?.mac ? { mac: fields.mac } : {};
+  return appendWrites(buildEdit(asset, assetFields), [write]);
 }
 
 /** `arrival` adds or moves in the asset `replacementId`. The asset rule links it back to `asset`. */
@@ -96,4 +94,8 @@ export function buildAuditChecks(
   action: AuditAction,
 ): AssetChange {
   return { siteId, writes: [], actions: assets.map(({ id }) => ({ assetId: id, action })) };
+}
+
+export function isEmptyEdit({ writes }: AssetChange): boolean {
+  return writes.length > 0 && writes.every(({ payload }) => Object.keys(payload).length === 0);
 }

@@ -1,5 +1,9 @@
 import { expect, it } from 'vitest';
-import { createAssetFormSchema, pickEditedFields, toAssetFormValues } from '@/domain/assets/asset-form';
+import {
+  createAssetFormSchema,
+  pickEditedFields,
+  toAssetFormValues,
+} from '@/domain/assets/asset-form';
 
 const schema = createAssetFormSchema('imperial');
 const initialValues = toAssetFormValues(
@@ -25,7 +29,10 @@ it('writes only the edited field, so that a height is not rounded to inches', ()
 });
 
 it('makes the method manual when a second height is typed', () => {
-  expect(getEditedFields({ deviceHeightM: `18' 6"` })).toEqual({ deviceHeightM: 5.6388, heightMethod: 'manual' });
+  expect(getEditedFields({ deviceHeightM: `18' 6"` })).toEqual({
+    deviceHeightM: 5.6388,
+    heightMethod: 'manual',
+  });
 });
 
 it('clears the method with the last height', () => {

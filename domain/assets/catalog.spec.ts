@@ -16,5 +16,7 @@ it.each([
   ['model', 'Kestrel', '', ['SC-4800', 'SC-2400']],
   ['model', '', '24', ['SC-2400']],
 ] as const)('suggests a %s for make %j and model %j', (field, make, model, expected) => {
-  expect(suggestEntries(CATALOG, field, { make, model }).map((entry) => entry[field])).toEqual(expected);
+  expect(suggestEntries(CATALOG, field, { make, model }).map((entry) => entry[field])).toEqual(
+    expected,
+  );
 });

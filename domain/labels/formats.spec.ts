@@ -45,7 +45,10 @@ describe('key-value', () => {
     [`Serial# ${serial}`, { serial }],
     [`S/N ${serial} MAC 00-00-5E-00-53-A1`, { serial, mac }],
     [`Model: AP 630 Mfg Date: 2026-01 S/N: ${serial} Made in Mexico`, { serial, model: 'AP 630' }],
-    [`{"serialNumber":"${serial}","mac":"${mac}","ssid":"A, \\"B\\""}`, { serial, mac, ssid: 'A, "B"' }],
+    [
+      `{"serialNumber":"${serial}","mac":"${mac}","ssid":"A, \\"B\\""}`,
+      { serial, mac, ssid: 'A, "B"' },
+    ],
     [`sn=${serial}&model=GW-710`, { serial, model: 'GW-710' }],
     [`GPON SN: 485754431A2B3C4D S/N: ${serial}`, { serial }],
     ['PON SN:485754431a2b3c4d', { serial: 'HWTC1A2B3C4D' }],
@@ -81,9 +84,12 @@ it.each([
   expect(explainMissingSerial(payload, format)).toBe(reason);
 });
 
-it.each(['9524177301841', 'https://example.com/u/77', '00005E0053A1'])('lets the user overrule %j', (payload) => {
-  expect(findStorableText(payload, 'qr')).toBe(payload);
-});
+it.each(['9524177301841', 'https://example.com/u/77', '00005E0053A1'])(
+  'lets the user overrule %j',
+  (payload) => {
+    expect(findStorableText(payload, 'qr')).toBe(payload);
+  },
+);
 
 it.each([
   [' 9524177301841 ', { serial: '9524177301841' }],

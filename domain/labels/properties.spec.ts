@@ -31,7 +31,9 @@ function assertSerialIsRead(buildPayloads: (serial: string) => fc.Arbitrary<stri
 
 it('reads a GS1 serial in any element order', () => {
   assertSerialIsRead((serial) =>
-    shuffleFields(['0109524177301841', '11210721', `10L21${GS}`, `21${serial}${GS}`]).map((fields) => fields.join('')),
+    shuffleFields(['0109524177301841', '11210721', `10L21${GS}`, `21${serial}${GS}`]).map(
+      (fields) => fields.join(''),
+    ),
   );
 });
 
@@ -46,9 +48,14 @@ it('reads an ISO 15434 serial in any field order', () => {
 it('reads a keyed serial with any key spelling, separator and order', () => {
   assertSerialIsRead((serial) =>
     fc
-      .tuple(fc.constantFrom('SN:', 's/n: ', 'Serial Number=', 'SERIAL_NO: '), fc.constantFrom('\n', '\r\n', ';', ', ', ' ', '|', '\t'))
+      .tuple(
+        fc.constantFrom('SN:', 's/n: ', 'Serial Number=', 'SERIAL_NO: '),
+        fc.constantFrom('\n', '\r\n', ';', ', ', ' ', '|', '\t'),
+      )
       .chain(([key, separator]) =>
-        shuffleFields([key + serial, 'MAC: AA:00:5E:00:53:A1', 'Model: AP 630', 'Rev:B']).map((fields) => fields.join(separator)),
+        shuffleFields([key + serial, 'MAC: AA:00:5E:00:53:A1', 'Model: AP 630', 'Rev:B']).map(
+          (fields) => fields.join(separator),
+        ),
       ),
   );
 });
@@ -88,7 +95,16 @@ it.each([
 });
 
 it('returns only non-empty values for arbitrary payloads', () => {
-  const prefixes = fc.constantFrom('', 'WIFI:', 'DPP:', '[)>\x1e06', ']C1', '(01)', 'SN:', 'http://a/?sn=%');
+  const prefixes = fc.constantFrom(
+    '',
+    'WIFI:',
+    'DPP:',
+    '[)>\x1e06',
+    ']C1',
+    '(01)',
+    'SN:',
+    'http://a/?sn=%',
+  );
   fc.assert(
     fc.property(prefixes, fc.string({ unit: 'binary-ascii' }), (prefix, text) => {
       expect(Object.values(readLabel(prefix + text, 'qr')).every(Boolean)).toBe(true);

@@ -9,6 +9,11 @@ type AssetLinks = {
   readonly openNewAsset: (label: ScannedLabel) => void;
 };
 
+/** `useLocalSearchParams` decodes once more than the router encodes, which would corrupt a `%`. */
+function encodeParam(text?: string): string | undefined {
+  return text?.replaceAll('%', '%25');
+}
+
 export function useAssetLinks({ siteId, jobId }: WorkContext): AssetLinks {
   const router = useRouter();
   return {
@@ -16,7 +21,14 @@ export function useAssetLinks({ siteId, jobId }: WorkContext): AssetLinks {
     openNewAsset: ({ serial, mac, model, barcode }) =>
       router.navigate({
         pathname: '/asset/edit',
-        params: { siteId, jobId, serial, mac, model, barcode },
+        params: {
+          siteId,
+          jobId,
+          mac,
+          serial: encodeParam(serial),
+          model: encodeParam(model),
+          barcode: encodeParam(barcode),
+        },
       }),
   };
 }

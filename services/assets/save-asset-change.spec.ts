@@ -1,15 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { buildAddition, buildAuditChecks, buildEdit, buildMove, buildReplacement } from '@/domain/assets/asset-changes';
+import {
+  buildAddition,
+  buildAuditChecks,
+  buildEdit,
+  buildMove,
+  buildReplacement,
+  buildWifiEdit,
+} from '@/domain/assets/asset-changes';
 import { buildJobMove } from '@/domain/sync/write';
 import { saveAssetChange } from '@/services/assets/save-asset-change';
 import { createFakeOrg } from '@/test/fake/fake-org';
-import { SITE_POINT, buildAssetItem, buildSiteItem, buildUpdateItem } from '@/test/support/push-items';
+import {
+  SITE_POINT,
+  buildAssetItem,
+  buildSiteItem,
+  buildUpdateItem,
+  buildWifiDetailItem,
+} from '@/test/support/push-items';
 
 async function createScenario() {
   const org = await createFakeOrg();
   const { backend, phone, siteId } = org;
-  const item = buildAssetItem(siteId, { ...SITE_POINT, mountHeightM: 6 });
+  const item = buildAssetItem(siteId, { ...SITE_POINT, mountHeightM: 6, mac: '00:00:5E:00:53:01' });
   await org.pushFromOffice(item);
   await phone.sync();
   const newId = randomUUID();
@@ -18,7 +31,13 @@ async function createScenario() {
     store: phone.store,
     asset: await phone.store.findRecord('asset', item.entityId),
     newId,
-    addition: buildAddition(newId, { siteId, type: 'radio', make: 'A', model: 'B', serial: 'NEW1' }),
+    addition: buildAddition(newId, {
+      siteId,
+      type: 'radio',
+      make: 'A',
+      model: 'B',
+      serial: 'NEW1',
+    }),
     async syncActions() {
       await phone.sync();
       return backend.listRecords('jobAsset').map(({ action }) => action);
@@ -59,18 +78,25 @@ it('keeps only the last audit check of an asset', async () => {
   expect(await syncActions()).toEqual(['confirmed']);
 });
 
-it.each(['cancelled', 'reassigned'])('syncs work for a job that was %s meanwhile', async (event) => {
-  const { store, jobId, coordinator, addition, pushFromOffice, syncActions } = await createScenario();
-  await saveAssetChange(store, addition, jobId);
-  const fields = event === 'cancelled' ? { status: 'cancelled' } : { assigneeId: coordinator.id };
-  await pushFromOffice(buildUpdateItem('job', jobId, fields));
-  expect(await syncActions()).toEqual(['added']);
-});
+it.each(['cancelled', 'reassigned'])(
+  'syncs work for a job that was %s meanwhile',
+  async (event) => {
+    const { store, jobId, coordinator, addition, pushFromOffice, syncActions } =
+      await createScenario();
+    await saveAssetChange(store, addition, jobId);
+    const fields = event === 'cancelled' ? { status: 'cancelled' } : { assigneeId: coordinator.id };
+    await pushFromOffice(buildUpdateItem('job', jobId, fields));
+    expect(await syncActions()).toEqual(['added']);
+  },
+);
 
 it('links a replacement back and copies the location before any sync', async () => {
   const { store, asset, newId, addition } = await createScenario();
   await saveAssetChange(store, buildReplacement(asset, newId, addition));
-  expect(await store.findRecord('asset', newId)).toMatchObject({ replacesId: asset.id, ...SITE_POINT });
+  expect(await store.findRecord('asset', newId)).toMatchObject({
+    replacesId: asset.id,
+    ...SITE_POINT,
+  });
 });
 
 it('clears the position and heights of a moved asset', async () => {
@@ -79,5 +105,21 @@ it('clears the position and heights of a moved asset', async () => {
   await pushFromOffice(site);
   await phone.sync();
   await saveAssetChange(store, buildMove(asset, site.entityId));
-  expect(await store.findRecord('asset', asset.id)).toMatchObject({ siteId: site.entityId, lat: null, mountHeightM: null });
+  expect(await store.findRecord('asset', asset.id)).toMatchObject({
+    siteId: site.entityId,
+    lat: null,
+    mountHeightM: null,
+  });
+});
+
+it('corrects the MAC of the asset together with that of its Wi-Fi details', async () => {
+  const { store, asset } = await createScenario();
+  const wifiFields = buildWifiDetailItem(asset.id, { mac: asset.mac }).payload;
+  await saveAssetChange(store, buildWifiEdit(asset, null, wifiFields));
+  const mac = '00:00:5E:00:53:FF';
+  await saveAssetChange(
+    store,
+    buildWifiEdit(asset, await store.findRecord('wifiDetail', asset.id), { mac }),
+  );
+  expect(await store.findRecord('asset', asset.id)).toMatchObject({ mac });
 });

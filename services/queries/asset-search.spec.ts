@@ -6,7 +6,11 @@ import { buildAssetItem, buildWifiDetailItem } from '@/test/support/push-items';
 
 async function createDb() {
   const { phone, siteId, pushFromOffice } = await createFakeOrg();
-  const gateway = buildAssetItem(siteId, { serial: 'HWTC1A2B3C4D', make: 'Harbor', model: 'GW-710' });
+  const gateway = buildAssetItem(siteId, {
+    serial: 'HWTC1A2B3C4D',
+    make: 'Harbor',
+    model: 'GW-710',
+  });
   await pushFromOffice(
     buildAssetItem(siteId, { serial: 'KR2419', mac: '00:00:5E:00:53:B2' }),
     gateway,

@@ -10,9 +10,10 @@ import { Screen } from '@/components/Layout/Screen';
 import type { HeaderProps } from '@/components/Menu/StackHeader';
 import { HeightReadout } from '@/components/screens/Measure/HeightReadout';
 import { SPACING } from '@/constants/theme';
-import { roundTo } from '@/domain/units/decimal';
+import { roundMeasurement } from '@/domain/ar/measure-height';
 import { useArMeasurement } from '@/hooks/capture/useArMeasurement';
 import { useDevice } from '@/hooks/useDevice';
+import { useUnits } from '@/hooks/useUnits';
 
 type ArHeightScreenProps = HeaderProps & {
   readonly onAccept: (heightM: number) => void;
@@ -22,6 +23,7 @@ type ArHeightScreenProps = HeaderProps & {
 function ArSession({ onAccept, onTypeInstead, ...header }: ArHeightScreenProps): ReactElement {
   const { t } = useTranslation('capture');
   const { ar } = useDevice();
+  const units = useUnits();
   const { step, base, measurement, problem, sceneProps, handleTap, resetPoints } =
     useArMeasurement();
   return (
@@ -47,7 +49,7 @@ function ArSession({ onAccept, onTypeInstead, ...header }: ArHeightScreenProps):
             icon="checkmark"
             label={t('measure.accept')}
             isDisabled={!measurement}
-            onPress={() => measurement && onAccept(roundTo(measurement.heightM, 2))}
+            onPress={() => measurement && onAccept(roundMeasurement(measurement.heightM, units))}
           />
         </ButtonRow>
       }

@@ -4,21 +4,26 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card/Card';
 import { AppText } from '@/components/Text/AppText';
 import { FLOATING_SHADOW, SPACING } from '@/constants/theme';
-import type { HeightMeasurement } from '@/domain/ar/measure-height';
+import { roundMeasurement, type HeightMeasurement } from '@/domain/ar/measure-height';
+import type { UnitSystem } from '@/domain/records/org';
 import { formatLength } from '@/domain/units/length';
 import { useUnits } from '@/hooks/useUnits';
+
+function formatMeasurement(metres: number, units: UnitSystem): string {
+  return formatLength(roundMeasurement(metres, units), units);
+}
 
 export function HeightReadout({ heightM, uncertaintyM }: HeightMeasurement): ReactElement {
   const { t } = useTranslation('capture');
   const units = useUnits();
   return (
     <Card accessible role="status" style={styles.card}>
-      <AppText variant="display">{formatLength(heightM, units)}</AppText>
+      <AppText variant="display">{formatMeasurement(heightM, units)}</AppText>
       <AppText variant="bodyStrong" color="secondary">
-        {formatLength(heightM, units === 'metric' ? 'imperial' : 'metric')}
+        {formatMeasurement(heightM, units === 'metric' ? 'imperial' : 'metric')}
       </AppText>
       <AppText variant="caption" color="secondary">
-        {t('measure.uncertainty', { length: formatLength(uncertaintyM, units) })}
+        {t('measure.uncertainty', { length: formatMeasurement(uncertaintyM, units) })}
       </AppText>
     </Card>
   );

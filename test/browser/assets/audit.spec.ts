@@ -1,12 +1,23 @@
 import { expect } from '@playwright/test';
-import { expectServerRecords, fillEquipment, saveEditor, seedAssets } from '@/test/browser/support/assets';
+import {
+  expectServerRecords,
+  fillEquipment,
+  saveEditor,
+  seedAssets,
+} from '@/test/browser/support/assets';
 import { scanBarcode, showBarcode } from '@/test/browser/support/capture';
 import { test } from '@/test/browser/support/fixtures';
 import { getRow, openJob } from '@/test/browser/support/jobs';
 import { getButton, getText } from '@/test/browser/support/phone';
 
-test('an audit reports confirmed, missing and new assets to the office', async ({ org, openPhone }) => {
-  const { jobId } = await seedAssets(org, ...['KR1', 'KR2', 'KR3', 'KR4', 'KR5'].map((serial) => ({ serial })));
+test('an audit reports confirmed, missing and new assets to the office', async ({
+  org,
+  openPhone,
+}) => {
+  const { jobId } = await seedAssets(
+    org,
+    ...['KR1', 'KR2', 'KR3', 'KR4', 'KR5'].map((serial) => ({ serial })),
+  );
   const page = await openPhone(org.surveyor);
   await openJob(page);
   await getButton(page, 'Start audit').click();
@@ -31,5 +42,12 @@ test('an audit reports confirmed, missing and new assets to the office', async (
 
   const officePage = await openPhone(org.coordinator);
   await officePage.goto(`/job/${jobId}/audit`);
-  await expect(getRow(officePage, 'Kestrel')).toHaveText([/MissingKR4/, /MissingKR5/, /AddedKR6/, /ConfirmedKR1/, /ConfirmedKR2/, /ConfirmedKR3/]);
+  await expect(getRow(officePage, 'Kestrel')).toHaveText([
+    /MissingKR4/,
+    /MissingKR5/,
+    /AddedKR6/,
+    /ConfirmedKR1/,
+    /ConfirmedKR2/,
+    /ConfirmedKR3/,
+  ]);
 });

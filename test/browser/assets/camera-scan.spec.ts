@@ -26,7 +26,10 @@ test.use({
 test.beforeAll(() => writeBarcodeVideo(VIDEO_PATH, SERIAL));
 test.afterAll(() => rm(VIDEO_PATH));
 
-test('acceptance check 5: an unknown barcode opens a prefilled editor, and then the saved asset', async ({ org, openPhone }) => {
+test('acceptance check 5: an unknown barcode opens a prefilled editor, and then the saved asset', async ({
+  org,
+  openPhone,
+}) => {
   const { siteId } = await seedJob(org);
   const page = await openPhone(org.surveyor, { permissions: ['camera'] });
 
@@ -39,5 +42,7 @@ test('acceptance check 5: an unknown barcode opens a prefilled editor, and then 
   // Saving returns to the scanner, where the barcode is still in view.
   await expect(getButton(page, 'Replace')).toBeVisible();
   await expect(getText(page, SERIAL)).toBeVisible();
-  await expectServerRecords(org, 'asset').toMatchObject([{ siteId, serial: SERIAL, barcode: SERIAL, ...SITE_POINT }]);
+  await expectServerRecords(org, 'asset').toMatchObject([
+    { siteId, serial: SERIAL, barcode: SERIAL, ...SITE_POINT },
+  ]);
 });

@@ -1,6 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import { POLE_HEIGHT_M } from '@/dev/stand-ins/ar/pole-scene';
-import { expectServerRecords, openSiteTab, saveEditor, seedAssets } from '@/test/browser/support/assets';
+import {
+  expectServerRecords,
+  openSiteTab,
+  saveEditor,
+  seedAssets,
+} from '@/test/browser/support/assets';
 import { tapPole } from '@/test/browser/support/capture';
 import { test } from '@/test/browser/support/fixtures';
 import { getRow } from '@/test/browser/support/jobs';
@@ -22,7 +27,9 @@ test("an accepted AR measurement becomes the asset's height", async ({ org, open
   await expect(getText(page, /^Estimated ± 0\.\d+ m$/)).toBeVisible();
   await getButton(page, 'Accept').click();
   await saveEditor(page);
-  await expectServerRecords(org, 'asset').toMatchObject([{ mountHeightM: expect.closeTo(POLE_HEIGHT_M, 0.5), heightMethod: 'ar' }]);
+  await expectServerRecords(org, 'asset').toMatchObject([
+    { mountHeightM: expect.closeTo(POLE_HEIGHT_M, 0.5), heightMethod: 'ar' },
+  ]);
 });
 
 test('typing over an AR height makes it manual', async ({ org, openPhone }) => {
@@ -33,7 +40,9 @@ test('typing over an AR height makes it manual', async ({ org, openPhone }) => {
   await expect(getField(page, 'Mount height')).toContainText('Measured with AR');
   await getInput(page, 'Mount height').fill('5,6');
   await saveEditor(page);
-  await expectServerRecords(org, 'asset').toMatchObject([{ mountHeightM: 5.6, heightMethod: 'manual' }]);
+  await expectServerRecords(org, 'asset').toMatchObject([
+    { mountHeightM: 5.6, heightMethod: 'manual' },
+  ]);
 });
 
 test('a steep shot is refused until the user steps back', async ({ org, openPhone }) => {

@@ -1,5 +1,12 @@
 import { expect, type Page } from '@playwright/test';
-import { expectServerRecords, fillEquipment, fillWifiTest, openSiteTab, saveEditor, seedAssets } from '@/test/browser/support/assets';
+import {
+  expectServerRecords,
+  fillEquipment,
+  fillWifiTest,
+  openSiteTab,
+  saveEditor,
+  seedAssets,
+} from '@/test/browser/support/assets';
 import { scanBarcode } from '@/test/browser/support/capture';
 import { test } from '@/test/browser/support/fixtures';
 import { getRow, openJob, seedJob } from '@/test/browser/support/jobs';
@@ -22,14 +29,19 @@ test('acceptance check 9: a Wi-Fi install rejects the MAC "12:34"', async ({ org
   await getInput(page, 'Network name (SSID)').fill('Harbor');
   await fillWifiTest(page);
   await getButton(page, 'Save').click();
-  await expect(getField(page, 'MAC address').getByRole('alert')).toHaveText('Enter the MAC address as XX:XX:XX:XX:XX:XX.');
+  await expect(getField(page, 'MAC address').getByRole('alert')).toHaveText(
+    'Enter the MAC address as XX:XX:XX:XX:XX:XX.',
+  );
 
   await getInput(page, 'MAC address').fill('0000.5e00.53a1');
   await saveEditor(page);
   await expectServerRecords(org, 'wifiDetail').toMatchObject([{ mac: '00:00:5E:00:53:A1' }]);
 });
 
-test('an install with two scanned devices and a photo is submitted by Complete', async ({ org, openPhone }) => {
+test('an install with two scanned devices and a photo is submitted by Complete', async ({
+  org,
+  openPhone,
+}) => {
   const { jobId } = await seedJob(org, { type: 'wifi_install', assigneeId: org.installer.id });
   const page = await openPhone(org.installer);
   await startInstall(page);
@@ -45,13 +57,23 @@ test('an install with two scanned devices and a photo is submitted by Complete',
   await takePhotos(page, page);
   await getButton(page, 'Complete').click();
 
-  await expectServerRecords(org, 'job').toMatchObject([{ status: 'submitted', insideGeofence: true }]);
+  await expectServerRecords(org, 'job').toMatchObject([
+    { status: 'submitted', insideGeofence: true },
+  ]);
   const results = { ssid: 'Harbor', band: '5', channel: 44, signalDbm: -58, downMbps: 412.5 };
-  await expectServerRecords(org, 'wifiDetail').toMatchObject([{ ...results, mac: '00:00:5E:00:53:A1' }, { ...results, mac: '00:00:5E:00:53:A2' }]);
-  await expectServerRecords(org, 'photo').toMatchObject([{ parentType: 'install', parentId: jobId }]);
+  await expectServerRecords(org, 'wifiDetail').toMatchObject([
+    { ...results, mac: '00:00:5E:00:53:A1' },
+    { ...results, mac: '00:00:5E:00:53:A2' },
+  ]);
+  await expectServerRecords(org, 'photo').toMatchObject([
+    { parentType: 'install', parentId: jobId },
+  ]);
 });
 
-test("changing an asset's band later requires a channel of the new band", async ({ org, openPhone }) => {
+test("changing an asset's band later requires a channel of the new band", async ({
+  org,
+  openPhone,
+}) => {
   const { assetIds } = await seedAssets(org, { serial: 'HG1', type: 'cpe' });
   await org.coordinator.seedItems([buildWifiDetailItem(assetIds[0])]);
   const page = await openPhone(org.installer);

@@ -1,5 +1,11 @@
 import { expect } from '@playwright/test';
-import { expectServerRecords, fillEquipment, openSiteTab, saveEditor, seedAssets } from '@/test/browser/support/assets';
+import {
+  expectServerRecords,
+  fillEquipment,
+  openSiteTab,
+  saveEditor,
+  seedAssets,
+} from '@/test/browser/support/assets';
 import { scanBarcode } from '@/test/browser/support/capture';
 import { test } from '@/test/browser/support/fixtures';
 import { getRow } from '@/test/browser/support/jobs';
@@ -18,7 +24,10 @@ function expectServerAsset(org: TestOrg, fields: Record<string, unknown>) {
   return expectServerRecords(org, 'asset').toContainEqual(expect.objectContaining(fields));
 }
 
-test('acceptance check 6: a replaced asset links to a new active asset', async ({ org, openPhone }) => {
+test('acceptance check 6: a replaced asset links to a new active asset', async ({
+  org,
+  openPhone,
+}) => {
   const { siteId, assetIds } = await seedAssets(org, { serial: 'OLD1', ...POINT_400_M_AWAY });
   const page = await openPhone(org.surveyor);
   await openSiteTab(page, 'Assets');
@@ -32,7 +41,12 @@ test('acceptance check 6: a replaced asset links to a new active asset', async (
   await expect(getRow(page, 'NEW1')).toContainText('Active');
   await getRow(page, 'NEW1').click();
   await expect(getRow(page, 'OLD1')).toContainText('Replaced');
-  await expectServerAsset(org, { serial: 'NEW1', siteId, replacesId: assetIds[0], ...POINT_400_M_AWAY });
+  await expectServerAsset(org, {
+    serial: 'NEW1',
+    siteId,
+    replacesId: assetIds[0],
+    ...POINT_400_M_AWAY,
+  });
 });
 
 test('a spare from another site can be the replacement', async ({ org, openPhone }) => {
@@ -48,7 +62,10 @@ test('a spare from another site can be the replacement', async ({ org, openPhone
   await expectServerAsset(org, { id: spareId, siteId, model: 'SC-9600', replacesId: assetIds[0] });
 });
 
-test('a duplicate serial is refused and leads to the existing asset', async ({ org, openPhone }) => {
+test('a duplicate serial is refused and leads to the existing asset', async ({
+  org,
+  openPhone,
+}) => {
   await seedAssets(org, { serial: 'KR1' });
   const page = await openPhone(org.surveyor);
   await openSiteTab(page, 'Assets');
@@ -72,7 +89,10 @@ test('an edit appears in the history of the asset', async ({ org, openPhone }) =
   await expect(getText(page, /SC-4800.*SC-9600/)).toBeVisible();
 });
 
-test('a decommissioned asset is read-only, and hidden until the filter shows it', async ({ org, openPhone }) => {
+test('a decommissioned asset is read-only, and hidden until the filter shows it', async ({
+  org,
+  openPhone,
+}) => {
   await seedAssets(org, { serial: 'KR1' });
   const page = await openPhone(org.surveyor);
   await openSiteTab(page, 'Assets');

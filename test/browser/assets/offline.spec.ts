@@ -1,9 +1,15 @@
 import { expect, type Page } from '@playwright/test';
-import { expectServerRecords, fillEquipment, openSiteTab, saveEditor } from '@/test/browser/support/assets';
+import {
+  expectServerRecords,
+  fillEquipment,
+  openSiteTab,
+  saveEditor,
+} from '@/test/browser/support/assets';
 import { test } from '@/test/browser/support/fixtures';
-import { getRow, returnToJobs, seedJob, waitForPendingCount } from '@/test/browser/support/jobs';
+import { getRow, returnToJobs, waitForPendingCount } from '@/test/browser/support/jobs';
 import { getButton, getInput, getText, openTab, setDevice } from '@/test/browser/support/phone';
 import { getThumbnails, takePhotos } from '@/test/browser/support/photos';
+import { buildSiteItem } from '@/test/support/push-items';
 
 async function addAssetOffline(page: Page, serial: string) {
   await setDevice(page, { isOffline: true });
@@ -14,8 +20,11 @@ async function addAssetOffline(page: Page, serial: string) {
   await saveEditor(page);
 }
 
-test('acceptance check 7: an asset with two photos and a message sync after airplane mode', async ({ org, openPhone }) => {
-  await seedJob(org);
+test('acceptance check 7: an asset with two photos and a message sync after airplane mode', async ({
+  org,
+  openPhone,
+}) => {
+  await org.coordinator.seedItems([buildSiteItem()]);
   const page = await openPhone(org.surveyor);
   await addAssetOffline(page, 'KR1');
   await openTab(page, 'Messages');
@@ -33,8 +42,11 @@ test('acceptance check 7: an asset with two photos and a message sync after airp
   await expectServerRecords(org, 'message').toMatchObject([{ text: 'Radio is up' }]);
 });
 
-test('two offline phones that register one serial end with one asset and all photos', async ({ org, openPhone }) => {
-  await seedJob(org);
+test('two offline phones that register one serial end with one asset and all photos', async ({
+  org,
+  openPhone,
+}) => {
+  await org.coordinator.seedItems([buildSiteItem()]);
   const firstPage = await openPhone(org.surveyor);
   const secondPage = await openPhone(org.installer);
   await addAssetOffline(firstPage, 'KR1');

@@ -1,11 +1,20 @@
 import { expect } from '@playwright/test';
-import { expectServerRecords, fillEquipment, openSiteTab, saveEditor, seedAssets } from '@/test/browser/support/assets';
+import {
+  expectServerRecords,
+  fillEquipment,
+  openSiteTab,
+  saveEditor,
+  seedAssets,
+} from '@/test/browser/support/assets';
 import { scanBarcode, showBarcode } from '@/test/browser/support/capture';
 import { test } from '@/test/browser/support/fixtures';
 import { getRow, seedJob } from '@/test/browser/support/jobs';
 import { getButton, getField, getInput, getText, openTab } from '@/test/browser/support/phone';
 
-test('acceptance check 11: a denied camera shows a blocked message with a settings link', async ({ org, openPhone }) => {
+test('acceptance check 11: a denied camera shows a blocked message with a settings link', async ({
+  org,
+  openPhone,
+}) => {
   const page = await openPhone(org.surveyor, { device: { permissions: { camera: 'denied' } } });
   await openTab(page, 'Scan');
   await expect(getText(page, 'Camera access is blocked')).toBeVisible();
@@ -26,7 +35,10 @@ test('a product code becomes the serial only if the user overrules', async ({ or
   await expect(getInput(page, 'Serial')).toHaveValue('9524177301841');
 });
 
-test("a label's Wi-Fi password reaches neither the route nor the server", async ({ org, openPhone }) => {
+test("a label's Wi-Fi password reaches neither the route nor the server", async ({
+  org,
+  openPhone,
+}) => {
   await seedJob(org);
   const page = await openPhone(org.surveyor);
   await openTab(page, 'Scan');
@@ -50,7 +62,10 @@ test('"Save and scan next" keeps the site, type, make and model', async ({ org, 
   await saveEditor(page);
 
   const shared = { siteId, type: 'antenna', make: 'Kestrel', model: 'SC-4800' };
-  await expectServerRecords(org, 'asset').toMatchObject([{ ...shared, serial: 'RACK1' }, { ...shared, serial: 'RACK2' }]);
+  await expectServerRecords(org, 'asset').toMatchObject([
+    { ...shared, serial: 'RACK1' },
+    { ...shared, serial: 'RACK2' },
+  ]);
 });
 
 test('search finds an asset by its MAC in another spelling', async ({ org, openPhone }) => {

@@ -20,7 +20,9 @@ test('a violation is logged with a photo', async ({ org, openPhone }) => {
 
   await getRow(page, 'Rot at the base').click();
   await expect(getThumbnails(page, 'Uploaded')).toHaveCount(1);
-  await expectServerRecords(org, 'violation').toMatchObject([{ siteId, category: 'pole_condition', severity: 'high', reference: 'XE-4471' }]);
+  await expectServerRecords(org, 'violation').toMatchObject([
+    { siteId, category: 'pole_condition', severity: 'high', reference: 'XE-4471' },
+  ]);
 });
 
 test('a voided violation is read-only and leaves the list', async ({ org, openPhone }) => {

@@ -15,7 +15,9 @@ export async function seedAssets(org: TestOrg, ...assetFields: object[]) {
 
 /** A polling assertion on the server's records of `entity`. */
 export function expectServerRecords(org: TestOrg, entity: EntityName) {
-  return expect.poll(async (): Promise<object[]> => [...(await org.coordinator.pullAll()).changes[entity]]);
+  return expect.poll(async (): Promise<object[]> => [
+    ...(await org.coordinator.pullAll()).changes[entity],
+  ]);
 }
 
 /** From any tab. */
