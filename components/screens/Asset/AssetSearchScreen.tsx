@@ -6,6 +6,7 @@ import { ListControls } from '@/components/List/ListControls';
 import { RowList } from '@/components/List/RowList';
 import { SearchField } from '@/components/List/SearchField';
 import { EmptyState } from '@/components/State/EmptyState';
+import { FirstSyncBanner } from '@/components/State/FirstSyncBanner';
 import { QueryView } from '@/components/State/QueryView';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { searchAssets } from '@/services/queries/asset-search';
@@ -23,6 +24,7 @@ export function AssetSearchScreen(): ReactElement {
     <Screen title={t('search.title')}>
       <ListControls>
         <SearchField label={t('search.field')} value={search} onChange={setSearch} />
+        <FirstSyncBanner />
       </ListControls>
       <QueryView query={query}>
         {(results) => (
