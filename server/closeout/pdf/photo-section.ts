@@ -56,7 +56,7 @@ function buildCaption(photo: CloseoutPhoto, { formatInstant }: Report): Paragrap
       text: joinDetails([
         formatInstant(photo.takenAt),
         position,
-        photo.source === 'gallery' && 'From the gallery',
+        photo.source === 'gallery' && 'Gallery',
       ]),
     },
   ];

@@ -3,6 +3,7 @@ import {
   getBearingDegrees,
   getDistanceM,
   getPlannedPoint,
+  offsetPoint,
   toPoint,
   toRadians,
   type Point,
@@ -80,7 +81,7 @@ function drawPlannedMarker(pdf: Pdf, center: PagePoint): void {
     .fillAndStroke(COLORS.white, COLORS.ink);
 }
 
-function drawSurveyedMarker(pdf: Pdf, center: PagePoint): void {
+function drawGpsMarker(pdf: Pdf, center: PagePoint): void {
   pdf.circle(...center, 3.6).fill(COLORS.blue);
 }
 
@@ -107,7 +108,7 @@ function drawCandidates(pdf: Pdf, candidates: readonly Candidate[], { project }:
         .lineTo(...surveyed)
         .lineWidth(0.8)
         .stroke(COLORS.blue);
-      drawSurveyedMarker(pdf, surveyed);
+      drawGpsMarker(pdf, surveyed);
     }
     const [x, markerY] = surveyed && surveyed[0] > planned[0] ? surveyed : planned;
     let y = markerY;
@@ -123,12 +124,12 @@ function drawCandidates(pdf: Pdf, candidates: readonly Candidate[], { project }:
   }
 }
 
-function drawLegend(pdf: Pdf, top: number): void {
+function drawLegend(pdf: Pdf, top: number, markerLabel: string): void {
   const getSlot = (index: number): PagePoint => [LEGEND_LEFT + 6, top + 18 + index * 16];
   drawPlannedMarker(pdf, getSlot(0));
-  drawSurveyedMarker(pdf, getSlot(1));
+  drawGpsMarker(pdf, getSlot(1));
   drawGeofence(pdf, getSlot(2), 5.5);
-  ['Planned', 'Surveyed', 'Geofence'].forEach((text, index) =>
+  ['Planned', markerLabel, 'Geofence'].forEach((text, index) =>
     drawLabel(pdf, text, getSlot(index)),
   );
 
@@ -152,23 +153,25 @@ function drawScaleBar(pdf: Pdf, y: number, pointsPerMetre: number, units: UnitSy
   ]);
 }
 
-export function drawSitePlan(pdf: Pdf, { org, site, candidates }: Closeout, top: number): void {
+/** Without a surveyed point, the plan shows the whole geofence and where the job was submitted. */
+export function drawSitePlan(pdf: Pdf, { org, site, job, candidates }: Closeout, top: number): void {
   const origin = getPlannedPoint(site);
-  const projection = createProjection(
-    origin,
-    [origin, ...candidates.flatMap(listCandidatePoints)],
-    top,
-  );
+  const radiusM = getGeofenceRadiusM(site, org);
+  const isSurveyed = candidates.some(({ surveyedLat }) => surveyedLat !== null);
+  const submittedPoint = isSurveyed ? null : toPoint(job.lat, job.lng);
+  const geofenceCorners = [-radiusM, radiusM].map((offsetM) => offsetPoint(origin, offsetM, offsetM));
+  const points = [submittedPoint ?? origin, ...candidates.flatMap(listCandidatePoints), ...(isSurveyed ? [] : geofenceCorners)];
+  const projection = createProjection(origin, points, top);
+
   pdf.save().roundedRect(PAGE.margin, top, CONTENT_WIDTH, PLAN_HEIGHT, 8).clip();
   pdf.rect(PAGE.margin, top, CONTENT_WIDTH, PLAN_HEIGHT).fill(COLORS.page);
-  drawGeofence(
-    pdf,
-    projection.project(origin),
-    getGeofenceRadiusM(site, org) * projection.pointsPerMetre,
-  );
+  drawGeofence(pdf, projection.project(origin), radiusM * projection.pointsPerMetre);
   pdf.restore();
   drawCandidates(pdf, candidates, projection);
-  drawLegend(pdf, top);
+  if (submittedPoint) {
+    drawGpsMarker(pdf, projection.project(submittedPoint));
+  }
+  drawLegend(pdf, top, submittedPoint ? 'Submitted' : 'Surveyed');
   drawScaleBar(pdf, top + PLAN_HEIGHT - 16, projection.pointsPerMetre, org.units);
   pdf.y = top + PLAN_HEIGHT;
 }

@@ -49,8 +49,8 @@ function drawCountCards(pdf: Pdf, counts: readonly Count[]): void {
   counts.forEach(([label, count], index) => {
     const left = PAGE.margin + index * (width + CARD.gap);
     const paragraphs = [
-      { ...TEXT_STYLES.heading, size: 16, text: String(count) },
       { ...TEXT_STYLES.label, text: label },
+      { ...TEXT_STYLES.heading, size: 16, text: String(count) },
     ];
     pdf.roundedRect(left, top, width, CARD.height, CARD.radius).fill(COLORS.page);
     drawParagraphs(pdf, paragraphs, left + CARD.padding, top + 8, width - CARD.padding);

@@ -10,6 +10,8 @@ export type Paragraph = TextStyle & {
 };
 
 const LINE_GAP = 2;
+/** PDFKit wraps a word that is wider than a line in quadratic time: 30 s for 10,000 characters. */
+const LONG_WORD_PART = /[^ \n]{80}(?=[^ \n])/gu;
 
 function prepareParagraph(
   pdf: Pdf,
@@ -22,8 +24,12 @@ function prepareParagraph(
   const printableText = text
     .normalize()
     .replace(/[^\P{Cc}\n]/gu, ' ')
+    .replace(LONG_WORD_PART, '$&\n')
     .trim();
-  return [printableText, { width, height, align, lineGap: LINE_GAP, ellipsis: Boolean(height) }];
+  // Inter's contextual alternates would print 3x9 as 3×9. PDFKit passes `features` to fontkit,
+  // which takes an object to turn one off, but PDFKit's types allow only a list.
+  const features = { calt: false } as unknown as PDFKit.Mixins.OpenTypeFeatures[];
+  return [printableText, { width, height, align, features, lineGap: LINE_GAP, ellipsis: Boolean(height) }];
 }
 
 export function measureParagraphs(
