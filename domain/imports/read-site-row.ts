@@ -34,6 +34,7 @@ type SiteRowReader = (row: SourceRow) => SiteRow | ImportProblem | null;
 
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!)$/;
 const ROUNDED_NUMBER = /^\d[.,]\d+E\+\d\d$/;
+const TOTAL_LABEL = /^(grand |sub)?totals?:?$/i;
 const FOOTER_TEXT =
   /^(#\s|((grand |sub)?totals?|count|notes?|source|generated|exported)(:|\s|$)|\(?\d+ (sites|rows|records)\b)/i;
 
@@ -87,6 +88,10 @@ export function createSiteRowReader(
     // A failed lookup formula is a missing name.
     const name = getCellText(row, mapping.name).replace(SPREADSHEET_ERROR, '');
     const code = getCellText(row, mapping.code) || (kind === 'features' ? featureName || name : '');
+    // A total row can hold the sums of the coordinates.
+    if (TOTAL_LABEL.test(code + name)) {
+      return null;
+    }
     const position = readPosition(row);
     const point = isImportProblem(position) ? null : position;
     if (isImportProblem(position) && position.code !== 'missing_position') {

@@ -16,7 +16,12 @@ const INVISIBLE_CHARACTERS = /[^\P{Cc}\t\n]|[\u200b\ufeff\ufffe\uffff\ud800-\udf
 
 /** The form in which imported text is stored, and compared with stored text. */
 export function normalizeText(text: string): string {
-  return text.replace(/\r\n?/g, '\n').replace(INVISIBLE_CHARACTERS, '').normalize().trim();
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\u00a0/g, ' ')
+    .normalize()
+    .trim();
 }
 
 export function getCellText(row: SourceRow, columnIndex: number | null): string {

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type { FastifyPluginAsync } from 'fastify';
 import { z } from 'zod';
 import { columnChoiceSchema, importOptionsSchema } from '@/domain/imports/protocol';
@@ -8,6 +9,7 @@ import { OFFICE_ROUTE } from '@/server/http/office-route';
 import { parseInput } from '@/server/http/parse-input';
 import { readMultipart } from '@/server/http/read-multipart';
 import { importSites } from '@/server/imports/import-sites';
+import { serializeResponse } from '@/server/imports/serialize-response';
 
 const uploadSchema = z.object({ file: z.instanceof(Buffer), columns: columnChoiceSchema });
 
@@ -21,10 +23,13 @@ function parseColumnsPart(part: unknown): unknown {
 }
 
 export const importRoutes: FastifyPluginAsync<ServerContext> = async (app, { database }) => {
-  app.post('/imports/sites', OFFICE_ROUTE, async (request) => {
+  app.post('/imports/sites', OFFICE_ROUTE, async (request, reply) => {
     const options = parseInput(importOptionsSchema, request.query);
     const { file, columns } = await readMultipart(request, 'An import', MAX_IMPORT_BYTES);
     const upload = parseInput(uploadSchema, { file, columns: parseColumnsPart(columns || {}) });
-    return importSites(database, request.actor, { ...options, ...upload });
+    const response = await importSites(database, request.actor, { ...options, ...upload });
+    return reply
+      .type('application/json; charset=utf-8')
+      .send(Readable.from(serializeResponse(response), { objectMode: false }));
   });
 };

@@ -1,4 +1,3 @@
-import PDFDocument from 'pdfkit';
 import labels from '@/locales/en/labels.json';
 import type { CloseoutPhoto } from '@/server/closeout/load-photos';
 import { drawAssetSections } from '@/server/closeout/pdf/asset-sections';
@@ -13,7 +12,7 @@ import type { Report } from '@/server/closeout/report';
 
 const TYPICAL_TEXT_BYTES = 30_000;
 /** A photo in the PDF has half the edge of the stored one, and a lower quality. */
-const TYPICAL_PHOTO_SIZE_RATIO = 0.24;
+const TYPICAL_PHOTO_SIZE_RATIO = 0.22;
 
 export function estimatePdfBytes(photos: readonly CloseoutPhoto[]): number {
   return photos.reduce(
@@ -24,6 +23,8 @@ export function estimatePdfBytes(photos: readonly CloseoutPhoto[]): number {
 
 export async function* generatePdf(report: Report): AsyncGenerator<Buffer | string> {
   const { org, site, job } = report;
+  // Loaded on first use, because it adds much to the server's start-up time and memory.
+  const { default: PDFDocument } = await import('pdfkit');
   const pdf = new PDFDocument({
     size: [PAGE.width, PAGE.height],
     margins: { top: PAGE.margin, left: PAGE.margin, right: PAGE.margin, bottom: PAGE.bottomMargin },

@@ -30,6 +30,8 @@ const ROW_PADDING = 5;
 const FIELDS_PER_ROW = 3;
 /** A longer value takes a whole row. */
 const MAX_NARROW_FIELD_LENGTH = 60;
+const FIELD_ROW_HEIGHT = 36;
+const MAX_KEPT_ROW_COUNT = 3;
 const MAX_ROW_HEIGHT = 400;
 const MIN_HEIGHT_AFTER_HEADING = 70;
 
@@ -60,9 +62,11 @@ export function drawHeading(
   drawRule(pdf, pdf.y, COLORS.ink);
 }
 
-export function drawSubheading(pdf: Pdf, text: string): void {
+/** Starts a page if the first few rows of the `fieldCount` fields after it would not fit. */
+export function drawSubheading(pdf: Pdf, text: string, fieldCount: number): void {
+  const rowCount = Math.min(Math.ceil(fieldCount / FIELDS_PER_ROW), MAX_KEPT_ROW_COUNT);
   pdf.y += 13;
-  ensureSpace(pdf, MIN_HEIGHT_AFTER_HEADING);
+  ensureSpace(pdf, 15 + rowCount * FIELD_ROW_HEIGHT);
   drawParagraphs(pdf, [{ ...TEXT_STYLES.subheading, text }], PAGE.margin, pdf.y, CONTENT_WIDTH);
 }
 

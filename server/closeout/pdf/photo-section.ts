@@ -18,9 +18,12 @@ const ROW_GAP = 14;
 const CAPTION_GAP = 6;
 /** Square, so that portrait and landscape photos print equally large. */
 const FRAME_SIZE = (CONTENT_WIDTH - COLUMN_GAP) / PHOTOS_PER_ROW;
-/** About 300 pixels an inch, so that a label stays legible. The ZIP holds the originals. */
-const IMAGE_EDGE_PX = 1024;
+/** About 290 pixels an inch. Under half of a stored photo's edge, so it is decoded at half size. */
+const IMAGE_EDGE_PX = 1000;
 const IMAGE_QUALITY = 72;
+
+// No image is processed twice, so libvips's cache would only hold memory and open files.
+sharp.cache(false);
 
 /** For example "Photos 4–6". The photos of one parent or field have consecutive numbers. */
 export function formatPhotoReference(
@@ -67,12 +70,11 @@ async function drawPhotoRow(
   photos: readonly CloseoutPhoto[],
   report: Report,
 ): Promise<void> {
-  const cells = await Promise.all(
-    photos.map(async (photo) => ({
-      image: await createPrintImage(photo),
-      caption: buildCaption(photo, report),
-    })),
-  );
+  // One image at a time, which leaves the thread pool to other requests.
+  const cells: { image: Buffer; caption: Paragraph[] }[] = [];
+  for (const photo of photos) {
+    cells.push({ image: await createPrintImage(photo), caption: buildCaption(photo, report) });
+  }
   const height =
     FRAME_SIZE +
     CAPTION_GAP +

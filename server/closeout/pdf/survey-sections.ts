@@ -48,7 +48,7 @@ export async function drawSurveySections(pdf: Pdf, report: Report): Promise<void
       ...listSubmissionFields(survey, report.org.units),
     ]);
     for (const instance of listSectionInstances(template, survey)) {
-      drawSubheading(pdf, formatSectionTitle(instance));
+      drawSubheading(pdf, formatSectionTitle(instance), instance.questions.length);
       await drawFields(
         pdf,
         instance.questions.map((question) => buildAnswerField(question, survey, report)),
