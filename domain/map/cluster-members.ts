@@ -1,6 +1,6 @@
 import { getDistanceM, type Point } from '@/domain/geo/point';
 import type { Region } from '@/domain/geo/region';
-import type { Cluster } from '@/domain/map/cluster-pins';
+import type { Cluster, PinRange } from '@/domain/map/cluster-pins';
 import type { MapPin } from '@/domain/map/map-pin';
 import { fitRegion, getZoom, toViewport, type Viewport } from '@/domain/map/viewport';
 
@@ -10,8 +10,8 @@ const SAME_SPOT_RADIUS_M = 4;
 const MAX_EXPANSION_ZOOM = 18.5;
 const MIN_EXPANSION_RADIUS_M = 12;
 
-export function getAnchorPin<Pin extends Point>({ ranges: [range] }: Cluster<Pin>): Pin {
-  return range.index.getPin(range.start);
+export function getAnchorPin<Pin extends Point>({ firstRange }: Cluster<Pin>): Pin {
+  return firstRange.index.getPin(firstRange.start);
 }
 
 /**
@@ -26,9 +26,9 @@ export function findRepresentativePin(cluster: Cluster<MapPin>): MapPin | null {
 /** The pins of `cluster`, starting with `getAnchorPin(cluster)`. */
 export function listClusterPins<Pin extends Point>(cluster: Cluster<Pin>): Pin[] {
   const pins: Pin[] = [];
-  for (const { index, start, end } of cluster.ranges) {
-    for (let position = start; position < end; position += 1) {
-      pins.push(index.getPin(position));
+  for (let range: PinRange<Pin> | null = cluster.firstRange; range; range = range.next) {
+    for (let position = range.start; position < range.end; position += 1) {
+      pins.push(range.index.getPin(position));
     }
   }
   return pins;

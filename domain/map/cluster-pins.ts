@@ -9,18 +9,20 @@ export const MARKER_SPACING_PX = 48;
 /** On screen, a cell is between one and two times this size. */
 const MIN_CELL_SIZE_PX = 60;
 
-type PinRange<Pin extends Point> = {
+/** A node of a linked list, so that merging two groups copies nothing. */
+export type PinRange<Pin extends Point> = {
   readonly index: PinIndex<Pin>;
   readonly start: number;
   readonly end: number;
+  next: PinRange<Pin> | null;
 };
 
 /** One marker. Its anchors are its pins from the earliest index, and it stands at their centroid. */
 export type Cluster<Pin extends Point> = Point & {
   readonly pinCount: number;
   readonly anchorCount: number;
-  /** The first range holds anchors. */
-  readonly ranges: readonly [PinRange<Pin>, ...PinRange<Pin>[]];
+  /** Holds anchors. */
+  readonly firstRange: PinRange<Pin>;
 };
 
 /** A cluster under construction, at the Mercator position `x`, `y`. */
@@ -31,7 +33,8 @@ type Group<Pin extends Point> = {
   anchorCount: number;
   /** The position of the anchors' index in `indexes`. */
   readonly rank: number;
-  readonly ranges: [PinRange<Pin>, ...PinRange<Pin>[]];
+  readonly firstRange: PinRange<Pin>;
+  lastRange: PinRange<Pin>;
 };
 
 function getCellWindow({ x, y, width, height, worldSizePx }: Viewport): CellWindow {
@@ -63,62 +66,83 @@ function mergeGroups<Pin extends Point>(target: Group<Pin>, source: Group<Pin>):
     target.y += (source.y - target.y) * weight;
   }
   target.pinCount += source.pinCount;
-  source.ranges.forEach((range) => target.ranges.push(range));
+  target.lastRange.next = source.firstRange;
+  target.lastRange = source.lastRange;
   return target;
 }
 
-/** A group for each cell of `window` that holds pins, in row order. */
+/** The cells of `window` in row order. A cell without pins has no group. */
 function groupByCell<Pin extends Point>(
   indexes: readonly PinIndex<Pin>[],
   window: CellWindow,
-): Group<Pin>[] {
-  const { minColumn, maxColumn, minRow, maxRow } = window;
+): (Group<Pin> | undefined)[] {
+  const { level, minColumn, maxColumn, minRow, maxRow } = window;
   const columnCount = maxColumn - minColumn + 1;
   const cells = new Array<Group<Pin> | undefined>(columnCount * (maxRow - minRow + 1));
   indexes.forEach((index, rank) => {
     index.visitCells(window, (column, row, start, end) => {
       const pinCount = end - start;
-      const worldOffset = column >> window.level;
-      const group: Group<Pin> = {
+      const range = { index, start, end, next: null };
+      const cellIndex = (row - minRow) * columnCount + column - minColumn;
+      const group = cells[cellIndex];
+      if (group) {
+        group.pinCount += pinCount;
+        group.lastRange.next = range;
+        group.lastRange = range;
+        return;
+      }
+      const worldOffset = column >> level;
+      cells[cellIndex] = {
         x: index.sumX(start, end) / pinCount + worldOffset,
         y: index.sumY(start, end) / pinCount,
         pinCount,
         anchorCount: pinCount,
         rank,
-        ranges: [{ index, start, end }],
+        firstRange: range,
+        lastRange: range,
       };
-      const cellIndex = (row - minRow) * columnCount + column - minColumn;
-      const cell = cells[cellIndex];
-      cells[cellIndex] = cell ? mergeGroups(cell, group) : group;
     });
   });
-  return cells.filter((cell) => cell !== undefined);
+  return cells;
 }
 
-function findOverlapIndex(
-  groups: readonly Group<Point>[],
-  { x, y }: Group<Point>,
+/** Merges the groups of `cells` until no two are closer than `minDistance`. */
+function mergeOverlaps<Pin extends Point>(
+  cells: readonly (Group<Pin> | undefined)[],
   minDistance: number,
-): number {
-  return groups.findLastIndex(
-    (other) =>
-      Math.abs(other.y - y) < minDistance &&
-      (other.x - x) * (other.x - x) + (other.y - y) * (other.y - y) < minDistance * minDistance,
-  );
-}
+): Group<Pin>[] {
+  /** A group that has been merged into a later one leaves null. */
+  const groups: (Group<Pin> | null)[] = [];
+  /** The running maximum of `y` over `groups`. It ends a search at the rows that are too far up. */
+  const maxYs: number[] = [];
 
-function mergeOverlaps<Pin extends Point>(cells: Group<Pin>[], minDistance: number): Group<Pin>[] {
-  const groups: Group<Pin>[] = [];
-  for (let group of cells) {
-    // A merge moves the centroid, which can then overlap another group.
-    let overlapIndex = findOverlapIndex(groups, group, minDistance);
-    while (overlapIndex !== -1) {
-      group = groups.splice(overlapIndex, 1).reduce(mergeGroups, group);
-      overlapIndex = findOverlapIndex(groups, group, minDistance);
+  function takeOverlappingGroup({ x, y }: Group<Pin>): Group<Pin> | null {
+    for (let index = groups.length - 1; index >= 0; index -= 1) {
+      if ((maxYs[index] ?? 0) < y - minDistance) {
+        break;
+      }
+      const other = groups[index];
+      if (other && (other.x - x) * (other.x - x) + (other.y - y) * (other.y - y) < minDistance * minDistance) {
+        groups[index] = null;
+        return other;
+      }
     }
-    groups.push(group);
+    return null;
   }
-  return groups;
+
+  let maxY = 0;
+  for (let group of cells) {
+    if (group) {
+      // A merge moves the centroid, which can then overlap another group.
+      for (let other = takeOverlappingGroup(group); other; other = takeOverlappingGroup(group)) {
+        group = mergeGroups(other, group);
+      }
+      maxY = Math.max(maxY, group.y);
+      groups.push(group);
+      maxYs.push(maxY);
+    }
+  }
+  return groups.filter((group) => group !== null);
 }
 
 /**
@@ -131,12 +155,12 @@ export function clusterPins<Pin extends Point>(
 ): Cluster<Pin>[] {
   const cells = groupByCell(indexes, getCellWindow(viewport));
   return mergeOverlaps(cells, MARKER_SPACING_PX / viewport.worldSizePx).map(
-    ({ x, y, pinCount, anchorCount, ranges }) => ({
+    ({ x, y, pinCount, anchorCount, firstRange }) => ({
       lat: fromMercatorY(y),
       lng: fromMercatorX(x),
       pinCount,
       anchorCount,
-      ranges,
+      firstRange,
     }),
   );
 }

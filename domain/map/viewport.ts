@@ -34,7 +34,7 @@ export function getZoom({ worldSizePx }: Viewport): number {
 }
 
 /** The bounding box of `points`, across the antimeridian if that is narrower. */
-export function getBounds(points: readonly Point[]): Region {
+function getBounds(points: readonly Point[]): Region {
   const [origin] = points;
   if (!origin) {
     return WORLD_REGION;
