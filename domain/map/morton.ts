@@ -1,9 +1,14 @@
 /** The depth of the quadtree. A cell at this level is at most 2.4 m wide. */
 export const MAX_LEVEL = 24;
 
-const GRID_SIZE = 2 ** MAX_LEVEL;
+const GRID_SIZE = 1 << MAX_LEVEL;
 const DIGIT_BIT_COUNT = 12;
-const DIGIT_MASK = 2 ** DIGIT_BIT_COUNT - 1;
+const DIGIT_MASK = (1 << DIGIT_BIT_COUNT) - 1;
+
+/** The column or row at `MAX_LEVEL` of a Mercator x or y. */
+export function toGridCoordinate(coordinate: number): number {
+  return Math.min(GRID_SIZE - 1, (coordinate * GRID_SIZE) | 0);
+}
 
 /** Moves bit n of a 12-bit `value` to bit 2n. */
 function spreadBits(value: number): number {
@@ -38,22 +43,15 @@ function sortByDigit(order: Uint32Array, keys: Uint32Array, shift: number): Uint
   return sortedOrder;
 }
 
-type MortonOrder = {
-  /** The indexes of the input, by ascending code. */
-  readonly order: Uint32Array;
-  /** The 48-bit code of each entry of `order`. */
-  readonly codes: Float64Array;
-};
-
-/** Radix-sorts the Mercator positions `xs`, `ys` along the Morton (Z-order) curve. */
-export function sortByMortonCode(xs: Float64Array, ys: Float64Array): MortonOrder {
+/** The indexes of the Mercator positions `xs`, `ys`, radix-sorted along the Morton curve. */
+export function sortByMortonCode(xs: Float64Array, ys: Float64Array): Uint32Array {
   // Bitwise operators work on 32 bits, so each code is sorted as two 24-bit halves.
   const lowHalves = new Uint32Array(xs.length);
   const highHalves = new Uint32Array(xs.length);
   let order: Uint32Array = new Uint32Array(xs.length);
   for (let index = 0; index < xs.length; index += 1) {
-    const column = Math.min(GRID_SIZE - 1, Math.floor((xs[index] ?? 0) * GRID_SIZE));
-    const row = Math.floor((ys[index] ?? 0) * GRID_SIZE);
+    const column = toGridCoordinate(xs[index] ?? 0);
+    const row = toGridCoordinate(ys[index] ?? 0);
     lowHalves[index] = interleaveBits(column & DIGIT_MASK, row & DIGIT_MASK);
     highHalves[index] = interleaveBits(column >>> DIGIT_BIT_COUNT, row >>> DIGIT_BIT_COUNT);
     order[index] = index;
@@ -61,10 +59,5 @@ export function sortByMortonCode(xs: Float64Array, ys: Float64Array): MortonOrde
   for (const halves of [lowHalves, highHalves]) {
     order = sortByDigit(sortByDigit(order, halves, 0), halves, DIGIT_BIT_COUNT);
   }
-  const codes = new Float64Array(xs.length);
-  for (let position = 0; position < order.length; position += 1) {
-    const index = order[position] ?? 0;
-    codes[position] = (highHalves[index] ?? 0) * GRID_SIZE + (lowHalves[index] ?? 0);
-  }
-  return { order, codes };
+  return order;
 }

@@ -1,8 +1,6 @@
 import type { Point } from '@/domain/geo/point';
 import { toMercatorX, toMercatorY } from '@/domain/map/mercator';
-import { MAX_LEVEL, sortByMortonCode } from '@/domain/map/morton';
-
-const CODE_COUNT = 4 ** MAX_LEVEL;
+import { MAX_LEVEL, sortByMortonCode, toGridCoordinate } from '@/domain/map/morton';
 
 /** An inclusive rectangle of the grid that has `2 ** level` cells a side. */
 export type CellWindow = {
@@ -15,13 +13,43 @@ export type CellWindow = {
 
 type CellVisitor = (column: number, row: number, start: number, end: number) => void;
 
+/** The grid coordinates and the prefix sums of `coordinates`, both in `order`. */
+function buildAxis(coordinates: Float64Array, order: Uint32Array): [Int32Array, Float64Array] {
+  const gridCoordinates = new Int32Array(order.length);
+  const prefixSums = new Float64Array(order.length + 1);
+  let sum = 0;
+  for (let position = 0; position < order.length; position += 1) {
+    const coordinate = coordinates[order[position] ?? 0] ?? 0;
+    sum += coordinate;
+    gridCoordinates[position] = toGridCoordinate(coordinate);
+    prefixSums[position + 1] = sum;
+  }
+  return [gridCoordinates, prefixSums];
+}
+
+/** Binary search in `[start, end)`, where the values without `bit` precede those with it. */
+function findFirstWithBit(values: Int32Array, bit: number, start: number, end: number): number {
+  let low = start;
+  let high = end;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (((values[middle] ?? 0) & bit) === 0) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
 /**
  * Pins in Morton order. The pins of any quadtree cell are then one range `[start, end)`, whose
  * count and centroid take constant time.
  */
 export class PinIndex<Pin extends Point> {
   private readonly order: Uint32Array;
-  private readonly codes: Float64Array;
+  private readonly columns: Int32Array;
+  private readonly rows: Int32Array;
   private readonly xPrefixSums: Float64Array;
   private readonly yPrefixSums: Float64Array;
 
@@ -32,9 +60,9 @@ export class PinIndex<Pin extends Point> {
       xs[index] = toMercatorX(lng);
       ys[index] = toMercatorY(lat);
     });
-    ({ order: this.order, codes: this.codes } = sortByMortonCode(xs, ys));
-    this.xPrefixSums = this.buildPrefixSums(xs);
-    this.yPrefixSums = this.buildPrefixSums(ys);
+    this.order = sortByMortonCode(xs, ys);
+    [this.columns, this.xPrefixSums] = buildAxis(xs, this.order);
+    [this.rows, this.yPrefixSums] = buildAxis(ys, this.order);
   }
 
   sumX(start: number, end: number): number {
@@ -55,84 +83,41 @@ export class PinIndex<Pin extends Point> {
   }
 
   /** Calls `visit` for each cell of `window` that holds pins. */
-  visitCells(window: CellWindow, visit: CellVisitor): void {
-    const { level, minColumn, maxColumn, minRow, maxRow } = window;
-    const gridSize = 1 << level;
-    const cellCodeCount = CODE_COUNT / (gridSize * gridSize);
+  visitCells({ level, minColumn, maxColumn, minRow, maxRow }: CellWindow, visit: CellVisitor): void {
+    const { columns, rows } = this;
+    const cellShift = MAX_LEVEL - level;
 
-    /** The node is `size` cells a side, and holds the non-empty range `[start, end)`. */
-    const visitNode = (
-      column: number,
-      row: number,
-      size: number,
-      start: number,
-      end: number,
-    ): void => {
-      if (size === 1) {
+    function visitRange(start: number, end: number, columnOffset: number): void {
+      const column = ((columns[start] ?? 0) >> cellShift) + columnOffset;
+      const row = (rows[start] ?? 0) >> cellShift;
+      const columnDifference = column ^ (((columns[end - 1] ?? 0) >> cellShift) + columnOffset);
+      const rowDifference = row ^ ((rows[end - 1] ?? 0) >> cellShift);
+      // The smallest quadtree node that holds the range is `2 ** height` cells a side.
+      const height = 32 - Math.clz32(columnDifference | rowDifference);
+      if (
+        column >> height < minColumn >> height ||
+        column >> height > maxColumn >> height ||
+        row >> height < minRow >> height ||
+        row >> height > maxRow >> height
+      ) {
+        return;
+      }
+      if (height === 0) {
         visit(column, row, start, end);
         return;
       }
-      const childSize = size >> 1;
-      const childCodeCount = childSize * childSize * cellCodeCount;
-      const codeCount = 4 * childCodeCount;
-      const firstCode = Math.floor((this.codes[start] ?? 0) / codeCount) * codeCount;
-      let childStart = start;
-      while (childStart < end) {
-        const quadrant = Math.floor(((this.codes[childStart] ?? 0) - firstCode) / childCodeCount);
-        const childEnd = this.findCode(
-          firstCode + (quadrant + 1) * childCodeCount,
-          childStart,
-          end,
-        );
-        const childColumn = column + (quadrant & 1) * childSize;
-        const childRow = row + (quadrant >> 1) * childSize;
-        if (
-          childColumn <= maxColumn &&
-          childColumn + childSize > minColumn &&
-          childRow <= maxRow &&
-          childRow + childSize > minRow
-        ) {
-          visitNode(childColumn, childRow, childSize, childStart, childEnd);
-        }
-        childStart = childEnd;
-      }
-    };
+      // Morton order splits a node by row first, then by column.
+      const coordinates = rowDifference >> (height - 1) === 1 ? rows : columns;
+      const middle = findFirstWithBit(coordinates, 1 << (cellShift + height - 1), start, end);
+      visitRange(start, middle, columnOffset);
+      visitRange(middle, end, columnOffset);
+    }
 
     // Columns outside the grid belong to the copies of the world across the antimeridian.
-    const firstColumn = Math.floor(minColumn / gridSize) * gridSize;
-    for (
-      let column = firstColumn;
-      column <= maxColumn && this.pins.length > 0;
-      column += gridSize
-    ) {
-      visitNode(column, 0, gridSize, 0, this.pins.length);
-    }
-  }
-
-  /** The first position in `[start, end)` whose code is at least `code`, or `end`. */
-  private findCode(code: number, start: number, end: number): number {
-    const { codes } = this;
-    if ((codes[end - 1] ?? 0) < code) {
-      return end;
-    }
-    let low = start;
-    let high = end;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if ((codes[middle] ?? 0) < code) {
-        low = middle + 1;
-      } else {
-        high = middle;
+    for (let world = minColumn >> level; world <= maxColumn >> level; world += 1) {
+      if (columns.length > 0) {
+        visitRange(0, columns.length, world << level);
       }
     }
-    return low;
-  }
-
-  private buildPrefixSums(values: Float64Array): Float64Array {
-    const sums = new Float64Array(values.length + 1);
-    for (let position = 0; position < values.length; position += 1) {
-      sums[position + 1] = (sums[position] ?? 0) + (values[this.order[position] ?? 0] ?? 0);
-    }
-    return sums;
   }
 }

@@ -19,16 +19,15 @@ export function useMapAvailability(
   const isOnline = useSyncStatus((status) => status.isOnline);
   const cachePath = useTileSource()?.cachePath;
   const { data: hasTiles, isError } = useQuery({
-    queryKey: [TILE_CACHE_KEY, cachePath, point?.lat, point?.lng, zoom],
+    queryKey: [TILE_CACHE_KEY, cachePath, isOnline, point?.lat, point?.lng, zoom],
     async queryFn() {
-      if (!cachePath) {
-        return false;
+      if (isOnline || !cachePath) {
+        return isOnline;
       }
       return point
         ? hasCachedTile(files, cachePath, point, zoom)
         : (await files.getByteCount(cachePath)) > 0;
     },
-    enabled: !isOnline,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
