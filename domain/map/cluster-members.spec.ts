@@ -13,7 +13,9 @@ const OVERVIEW = toViewport(fitRegion([ORIGIN], 5000), SIZE);
 const buildPin = (layer, eastM = 0) => ({ layer, ...offsetPoint(ORIGIN, eastM, 0) });
 
 function buildClusters(pins, viewport = OVERVIEW) {
-  const indexes = MAP_LAYERS.map((layer) => new PinIndex(pins.filter((pin) => pin.layer === layer)));
+  const indexes = MAP_LAYERS.map(
+    (layer) => new PinIndex(pins.filter((pin) => pin.layer === layer)),
+  );
   return clusterPins(indexes, viewport);
 }
 

@@ -3,7 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { offsetPoint } from '@/domain/geo/point';
 import { listClusterPins } from '@/domain/map/cluster-members';
 import { MARKER_SPACING_PX, clusterPins } from '@/domain/map/cluster-pins';
-import { fromMercatorX, fromMercatorY, toMercatorX, toMercatorY, wrapLng } from '@/domain/map/mercator';
+import {
+  fromMercatorX,
+  fromMercatorY,
+  toMercatorX,
+  toMercatorY,
+  wrapLng,
+} from '@/domain/map/mercator';
 import { PinIndex } from '@/domain/map/pin-index';
 
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 150 };
@@ -24,10 +30,15 @@ function getPixelOffset({ lat, lng }, { x, y, worldSizePx }) {
 
 function isInView(point, viewport, marginPx = 0) {
   const { x, y } = getPixelOffset(point, viewport);
-  return Math.abs(x) <= viewport.width / 2 + marginPx && Math.abs(y) <= viewport.height / 2 + marginPx;
+  return (
+    Math.abs(x) <= viewport.width / 2 + marginPx && Math.abs(y) <= viewport.height / 2 + marginPx
+  );
 }
 
-const pixelOffsets = fc.tuple(fc.integer({ min: -500, max: 500 }), fc.integer({ min: -700, max: 700 }));
+const pixelOffsets = fc.tuple(
+  fc.integer({ min: -500, max: 500 }),
+  fc.integer({ min: -700, max: 700 }),
+);
 
 /** Up to four layers of pins in and around a view, which often spans the antimeridian. */
 const scenes = fc
@@ -45,12 +56,18 @@ const scenes = fc
         lat: fromMercatorY(viewport.y + y / viewport.worldSizePx),
       })),
     );
-    const clusters = clusterPins(layerPins.map((pins) => new PinIndex(pins)), viewport);
+    const clusters = clusterPins(
+      layerPins.map((pins) => new PinIndex(pins)),
+      viewport,
+    );
     return { viewport, clusters, pins: layerPins.flat() };
   });
 
 function checkScenes(check) {
-  fc.assert(fc.property(scenes, (scene) => void check(scene)), PROPERTY_OPTIONS);
+  fc.assert(
+    fc.property(scenes, (scene) => void check(scene)),
+    PROPERTY_OPTIONS,
+  );
 }
 
 describe('clusterPins', () => {
@@ -86,7 +103,9 @@ describe('clusterPins', () => {
   });
 
   it('counts each pin once in a view that is wider than the world', () => {
-    const pins = [-90, 0, 90].flatMap((lat) => [-180, -90, 0, 90, 180].map((lng) => ({ lat, lng })));
+    const pins = [-90, 0, 90].flatMap((lat) =>
+      [-180, -90, 0, 90, 180].map((lng) => ({ lat, lng })),
+    );
     const clusters = clusterPins([new PinIndex(pins)], buildViewport(DENVER, 0));
     expect(clusters.flatMap(listClusterPins)).toHaveLength(pins.length);
   });
@@ -100,7 +119,9 @@ describe('clusterPins', () => {
 
   it('keeps coincident pins in one cluster at the highest zoom', () => {
     const index = new PinIndex(Array.from({ length: 5000 }, () => DENVER));
-    expect(clusterPins([index], buildViewport(DENVER, 23)).map(({ pinCount }) => pinCount)).toEqual([5000]);
+    expect(clusterPins([index], buildViewport(DENVER, 23)).map(({ pinCount }) => pinCount)).toEqual(
+      [5000],
+    );
   });
 
   it('places a cluster at the pins of its earliest index', () => {

@@ -122,7 +122,10 @@ function mergeOverlaps<Pin extends Point>(
         break;
       }
       const other = groups[index];
-      if (other && (other.x - x) * (other.x - x) + (other.y - y) * (other.y - y) < minDistance * minDistance) {
+      if (
+        other &&
+        (other.x - x) * (other.x - x) + (other.y - y) * (other.y - y) < minDistance * minDistance
+      ) {
         groups[index] = null;
         return other;
       }

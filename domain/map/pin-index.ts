@@ -83,7 +83,10 @@ export class PinIndex<Pin extends Point> {
   }
 
   /** Calls `visit` for each cell of `window` that holds pins. */
-  visitCells({ level, minColumn, maxColumn, minRow, maxRow }: CellWindow, visit: CellVisitor): void {
+  visitCells(
+    { level, minColumn, maxColumn, minRow, maxRow }: CellWindow,
+    visit: CellVisitor,
+  ): void {
     const { columns, rows } = this;
     const cellShift = MAX_LEVEL - level;
 

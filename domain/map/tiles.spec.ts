@@ -31,6 +31,8 @@ describe('planTileDownload', () => {
 
   it('stays inside the grid at the antimeridian and the pole', () => {
     const tiles = planTileDownload([{ lat: 90, lng: 180 }]);
-    expect(tiles.filter(({ z, x, y }) => Math.min(x, y) < 0 || Math.max(x, y) >= 2 ** z)).toEqual([]);
+    expect(tiles.filter(({ z, x, y }) => Math.min(x, y) < 0 || Math.max(x, y) >= 2 ** z)).toEqual(
+      [],
+    );
   });
 });

@@ -3,7 +3,11 @@ import { fitRegion, getZoom, toViewport } from '@/domain/map/viewport';
 
 describe('fitRegion', () => {
   it('spans the antimeridian when that is narrower', () => {
-    const region = fitRegion([179, -177].map((lng) => ({ lat: 0, lng })), 0, 1);
+    const region = fitRegion(
+      [179, -177].map((lng) => ({ lat: 0, lng })),
+      0,
+      1,
+    );
     expect(region).toMatchObject({ lng: -179, lngDelta: 4 });
   });
 
@@ -15,7 +19,10 @@ describe('fitRegion', () => {
   });
 
   it('does not extend past a pole', () => {
-    const { lat, latDelta } = fitRegion([90, 0].map((lat) => ({ lat, lng: 0 })), 300);
+    const { lat, latDelta } = fitRegion(
+      [90, 0].map((lat) => ({ lat, lng: 0 })),
+      300,
+    );
     expect(lat + latDelta / 2).toBeLessThanOrEqual(90);
   });
 });

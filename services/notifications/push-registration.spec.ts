@@ -12,10 +12,15 @@ function startRegistration(phone, requestToken) {
 describe('startPushRegistration', () => {
   it('retries a failed token request after the next sync', async () => {
     const { phone, backend, surveyor } = await createFakeOrg();
-    startRegistration(phone, vi.fn().mockRejectedValueOnce(new Error('Offline')).mockResolvedValue(TOKEN));
+    startRegistration(
+      phone,
+      vi.fn().mockRejectedValueOnce(new Error('Offline')).mockResolvedValue(TOKEN),
+    );
     await phone.sync();
     await expect
-      .poll(() => backend.listRecords('user').find(({ id }) => id === surveyor.id).pushToken, { timeout: 10_000 })
+      .poll(() => backend.listRecords('user').find(({ id }) => id === surveyor.id).pushToken, {
+        timeout: 10_000,
+      })
       .toBe(TOKEN);
   });
 

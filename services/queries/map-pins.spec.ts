@@ -2,7 +2,14 @@ import { describe, expect, it } from 'vitest';
 import { putRecords } from '@/services/database/records';
 import { loadPins } from '@/services/queries/map-pins';
 import { createFakeOrg } from '@/test/fake/fake-org';
-import { SITE_POINT, buildAssetItem, buildCandidateItem, buildJobItem, buildUpdateItem, buildViolationItem } from '@/test/support/push-items';
+import {
+  SITE_POINT,
+  buildAssetItem,
+  buildCandidateItem,
+  buildJobItem,
+  buildUpdateItem,
+  buildViolationItem,
+} from '@/test/support/push-items';
 
 const SURVEYED_FIELDS = { surveyedLat: 39.753123456, surveyedLng: -104.994123456 };
 const SURVEYED_POINT = { lat: 39.753123456, lng: -104.994123456 };
@@ -41,7 +48,9 @@ describe('loadPins', () => {
   it('places a violation at its candidate, or else at its site', async () => {
     const { siteId, loadPinsAfter } = await createMapOrg();
     const candidate = buildCandidateItem(siteId, SURVEYED_FIELDS);
-    const violations = [candidate.entityId, null].map((candidateId) => buildViolationItem(siteId, { candidateId }));
+    const violations = [candidate.entityId, null].map((candidateId) =>
+      buildViolationItem(siteId, { candidateId }),
+    );
     const pins = await loadPinsAfter('violation', candidate, ...violations);
     expect(pins).toMatchObject([SURVEYED_POINT, SITE_POINT]);
   });
@@ -53,14 +62,18 @@ describe('loadPins', () => {
     const { siteId, loadPinsAfter } = await createMapOrg();
     const [retired, current] = [buildRecordItem(siteId), buildRecordItem(siteId)];
     const retirement = buildUpdateItem(layer, retired.entityId, fields);
-    expect(await loadPinsAfter(layer, retired, current, retirement)).toMatchObject([{ id: current.entityId }]);
+    expect(await loadPinsAfter(layer, retired, current, retirement)).toMatchObject([
+      { id: current.entityId },
+    ]);
   });
 
   it('reads each pin once across several pages', async () => {
     const { phone, siteId } = await createFakeOrg();
     const site = await phone.store.findRecord('site', siteId);
     const copies = Array.from({ length: 6000 }, (_, index) => ({ ...site, id: `site-${index}` }));
-    await phone.store.database.runTransaction((transaction) => putRecords(transaction, 'site', copies));
+    await phone.store.database.runTransaction((transaction) =>
+      putRecords(transaction, 'site', copies),
+    );
     const pins = await loadPins(phone.store.db, 'site');
     expect(pins.map(({ id }) => id)).toEqual([site, ...copies].map(({ id }) => id));
   });

@@ -4,14 +4,22 @@ import { test } from '@/test/browser/support/fixtures';
 import { getRow, seedJob } from '@/test/browser/support/jobs';
 import { getMap, getMarker, toggleLayer } from '@/test/browser/support/map';
 import { getButton, getInput, openTab } from '@/test/browser/support/phone';
-import { SITE_POINT, buildAssetItem, buildCandidateItem, buildSiteItem } from '@/test/support/push-items';
+import {
+  SITE_POINT,
+  buildAssetItem,
+  buildCandidateItem,
+  buildSiteItem,
+} from '@/test/support/push-items';
 
 function buildSiteToEast(name: string, eastM: number) {
   const { lat, lng } = offsetPoint(SITE_POINT, eastM, 0);
   return buildSiteItem({ name, plannedLat: lat, plannedLng: lng });
 }
 
-test('acceptance check 10: turning off the Assets layer hides asset pins and keeps site pins', async ({ org, openPhone }) => {
+test('acceptance check 10: turning off the Assets layer hides asset pins and keeps site pins', async ({
+  org,
+  openPhone,
+}) => {
   const { siteId } = await seedJob(org);
   await org.coordinator.seedItems([buildAssetItem(siteId, offsetPoint(SITE_POINT, 0, -400))]);
   const page = await openPhone(org.surveyor);
@@ -34,10 +42,15 @@ test('the layer choices survive a restart', async ({ org, openPhone }) => {
   await page.reload();
 
   await expect(getMap(page)).toHaveAttribute('data-base-layer', 'satellite');
-  await expect(getMap(page).getByRole('button')).toHaveAccessibleName('Candidate at Larimer rooftop');
+  await expect(getMap(page).getByRole('button')).toHaveAccessibleName(
+    'Candidate at Larimer rooftop',
+  );
 });
 
-test('a cluster zooms in to its sites, and the pins that leave the view are unmounted', async ({ org, openPhone }) => {
+test('a cluster zooms in to its sites, and the pins that leave the view are unmounted', async ({
+  org,
+  openPhone,
+}) => {
   await org.coordinator.seedItems([
     buildSiteToEast('West pole', 0),
     buildSiteToEast('East pole', 300),
@@ -53,7 +66,10 @@ test('a cluster zooms in to its sites, and the pins that leave the view are unmo
   await expect(getMarker(page, 'Site: Airport mast')).toHaveCount(0);
 });
 
-test('a cluster at one spot lists its members, and a member opens its record', async ({ org, openPhone }) => {
+test('a cluster at one spot lists its members, and a member opens its record', async ({
+  org,
+  openPhone,
+}) => {
   const { siteId } = await seedJob(org);
   const asset = buildAssetItem(siteId, { serial: 'KR-77' });
   await org.coordinator.seedItems([asset, buildAssetItem(siteId)]);
@@ -80,10 +96,15 @@ test("a site's pin previews its job status and opens the site", async ({ org, op
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('the chosen site shows its geofence and its planned-to-surveyed line', async ({ org, openPhone }) => {
+test('the chosen site shows its geofence and its planned-to-surveyed line', async ({
+  org,
+  openPhone,
+}) => {
   const { siteId } = await seedJob(org);
   const { lat, lng } = offsetPoint(SITE_POINT, 80, 80);
-  await org.coordinator.seedItems([buildCandidateItem(siteId, { surveyedLat: lat, surveyedLng: lng })]);
+  await org.coordinator.seedItems([
+    buildCandidateItem(siteId, { surveyedLat: lat, surveyedLng: lng }),
+  ]);
   const page = await openPhone(org.surveyor);
   await openTab(page, 'Map');
   const shapes = getMap(page).locator('.leaflet-overlay-pane path');
@@ -114,7 +135,10 @@ test('a synced record appears on the open map', async ({ org, openPhone }) => {
   await expect(getMarker(page, 'Site: New pole')).toBeVisible();
 });
 
-test('a point picked on the map fills the coordinates of a new site', async ({ org, openPhone }) => {
+test('a point picked on the map fills the coordinates of a new site', async ({
+  org,
+  openPhone,
+}) => {
   await seedJob(org);
   const page = await openPhone(org.coordinator);
   await openTab(page, 'Sites');

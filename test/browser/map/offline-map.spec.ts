@@ -10,7 +10,9 @@ const test = base.extend<{ tileServer: TileServer }>({
   async tileServer({ org }, provide) {
     const tileServer = await startTileServer();
     await seedJob(org);
-    await org.admin.seedItems([buildUpdateItem('org', org.id, { tileUrlTemplate: tileServer.urlTemplate })]);
+    await org.admin.seedItems([
+      buildUpdateItem('org', org.id, { tileUrlTemplate: tileServer.urlTemplate }),
+    ]);
     await provide(tileServer);
     tileServer.stop();
   },
@@ -29,7 +31,10 @@ async function downloadTiles(page: Page) {
   await expect(getRow(page, 'Clear offline map')).toBeVisible();
 }
 
-test('offline without tiles, the map lists nearby sites by distance and bearing', async ({ org, openPhone }) => {
+test('offline without tiles, the map lists nearby sites by distance and bearing', async ({
+  org,
+  openPhone,
+}) => {
   await seedJob(org, {}, { code: 'A-1', name: 'Airport mast', plannedLng: -104.7 });
   await seedJob(org);
   const page = await openPhone(org.surveyor, { device: { position: POINT_400_M_AWAY } });
@@ -38,10 +43,17 @@ test('offline without tiles, the map lists nearby sites by distance and bearing'
   await openTab(page, 'Map');
 
   await expect(getText(page, 'Map unavailable offline')).toBeVisible();
-  await expect(getRow(page, '°')).toHaveText([/Larimer rooftop.*400 m · S 180°/, /Airport mast.*25\.2 km · E 91°/]);
+  await expect(getRow(page, '°')).toHaveText([
+    /Larimer rooftop.*400 m · S 180°/,
+    /Airport mast.*25\.2 km · E 91°/,
+  ]);
 });
 
-test('downloaded tiles are shown after a restart offline', async ({ org, openPhone, tileServer }) => {
+test('downloaded tiles are shown after a restart offline', async ({
+  org,
+  openPhone,
+  tileServer,
+}) => {
   const page = await openPhone(org.surveyor);
   await downloadTiles(page);
 
@@ -84,7 +96,10 @@ test('clearing the tiles leaves no offline map', async ({ org, openPhone, tileSe
   await expect(page.getByRole('heading', { name: 'Nearby sites' })).toBeVisible();
 });
 
-test('without a Maps key, the Map tab lists sites and Site detail mounts no map', async ({ org, openPhone }) => {
+test('without a Maps key, the Map tab lists sites and Site detail mounts no map', async ({
+  org,
+  openPhone,
+}) => {
   await seedJob(org);
   const page = await openPhone(org.surveyor, WITHOUT_MAPS_KEY);
   await openTab(page, 'Map');
@@ -96,7 +111,10 @@ test('without a Maps key, the Map tab lists sites and Site detail mounts no map'
   await expect(page.getByTestId('map')).toHaveCount(0);
 });
 
-test("without a Maps key, the point picker offers the phone's position", async ({ org, openPhone }) => {
+test("without a Maps key, the point picker offers the phone's position", async ({
+  org,
+  openPhone,
+}) => {
   await seedJob(org);
   const page = await openPhone(org.coordinator, WITHOUT_MAPS_KEY);
   await openTab(page, 'Sites');

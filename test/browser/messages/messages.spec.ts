@@ -8,7 +8,10 @@ import { buildCreateItem } from '@/test/support/push-items';
 
 test("a message with a photo reaches the other phone's open thread", async ({ org, openPhone }) => {
   await seedJob(org);
-  const [crewPage, officePage] = await Promise.all([openPhone(org.surveyor), openPhone(org.coordinator)]);
+  const [crewPage, officePage] = await Promise.all([
+    openPhone(org.surveyor),
+    openPhone(org.coordinator),
+  ]);
   await openThread(officePage);
   await openThread(crewPage);
 
@@ -37,12 +40,18 @@ test('a message that is deleted while queued is never sent', async ({ org, openP
 
   await expect(getMessage(page, 'On the roof')).toContainText('Sent');
   await expect(getButton(page, 'Delete message')).toHaveCount(0);
-  expect((await org.coordinator.pullAll()).changes.message).toMatchObject([{ text: 'On the roof' }]);
+  expect((await org.coordinator.pullAll()).changes.message).toMatchObject([
+    { text: 'On the roof' },
+  ]);
 });
 
 test('opening a thread clears its unread count', async ({ org, openPhone }) => {
   const { siteId } = await seedJob(org);
-  await org.coordinator.seedItems(['Gate code 4417', 'Ask for the key'].map((text) => buildCreateItem('message', { siteId, text })));
+  await org.coordinator.seedItems(
+    ['Gate code 4417', 'Ask for the key'].map((text) =>
+      buildCreateItem('message', { siteId, text }),
+    ),
+  );
   const page = await openPhone(org.surveyor);
   await openJob(page);
 
@@ -65,7 +74,10 @@ test('unsent text is kept after leaving the thread', async ({ org, openPhone }) 
   await expect(getInput(page, 'Message')).toHaveValue('The north sector is');
 });
 
-test('a long thread opens at its newest message and scrolls back to its first day', async ({ org, openPhone }) => {
+test('a long thread opens at its newest message and scrolls back to its first day', async ({
+  org,
+  openPhone,
+}) => {
   const { siteId } = await seedJob(org);
   await org.coordinator.seedItems(
     Array.from({ length: 120 }, (_, index) => {
@@ -80,7 +92,9 @@ test('a long thread opens at its newest message and scrolls back to its first da
   await getMessage(page, 'Update 119.').hover();
   await expect(async () => {
     await page.mouse.wheel(0, -3000);
-    await expect(page.getByRole('heading', { name: 'Mar 1, 2026' })).toBeInViewport({ timeout: 200 });
+    await expect(page.getByRole('heading', { name: 'Mar 1, 2026' })).toBeInViewport({
+      timeout: 200,
+    });
     await expect(getMessage(page, 'Update 0.')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0], timeout: 60_000 });
 });

@@ -2,7 +2,13 @@ import { expect, type Page } from '@playwright/test';
 import { test } from '@/test/browser/support/fixtures';
 import { getRow, returnToJobs, seedJob } from '@/test/browser/support/jobs';
 import { getMessage } from '@/test/browser/support/messages';
-import { getButton, getText, openTab, setDevice, signInAndSync } from '@/test/browser/support/phone';
+import {
+  getButton,
+  getText,
+  openTab,
+  setDevice,
+  signInAndSync,
+} from '@/test/browser/support/phone';
 import { buildCreateItem, buildUpdateItem } from '@/test/support/push-items';
 import type { TestUser } from '@/test/support/server-org';
 
@@ -44,12 +50,16 @@ test('an inbox item opens its record and becomes read', async ({ org, openPhone 
 
 test('the inbox shows a review result with its site and note', async ({ org, openPhone }) => {
   const { jobId } = await seedJob(org);
-  await org.coordinator.seedItems([buildUpdateItem('job', jobId, { status: 'cancelled', reviewNote: 'Lease ended' })]);
+  await org.coordinator.seedItems([
+    buildUpdateItem('job', jobId, { status: 'cancelled', reviewNote: 'Lease ended' }),
+  ]);
   const page = await openPhone(org.surveyor);
 
   await getButton(page, /^Notifications/).click();
 
-  await expect(getButton(page, /^Job cancelled/)).toContainText(/Larimer rooftop · Asset audit.*Lease ended/);
+  await expect(getButton(page, /^Job cancelled/)).toContainText(
+    /Larimer rooftop · Asset audit.*Lease ended/,
+  );
 });
 
 test('marking all as read reaches the server', async ({ org, openPhone }) => {
@@ -81,7 +91,10 @@ test('a sync failure appears in the inbox and opens the queue', async ({ org, op
   await expect(page).toHaveURL('/queue');
 });
 
-test('a push tap from a cold start opens a job that has not synced yet', async ({ org, openPhone }) => {
+test('a push tap from a cold start opens a job that has not synced yet', async ({
+  org,
+  openPhone,
+}) => {
   const page = await openPhone(org.surveyor);
   await page.goto('about:blank');
   const { siteId, jobId } = await seedJob(org);
@@ -93,7 +106,10 @@ test('a push tap from a cold start opens a job that has not synced yet', async (
   await expect(getButton(page, 'Notifications')).toBeVisible();
 });
 
-test('a push tap while offline opens its job once the phone reconnects', async ({ org, openPhone }) => {
+test('a push tap while offline opens its job once the phone reconnects', async ({
+  org,
+  openPhone,
+}) => {
   const page = await openPhone(org.surveyor);
   await setDevice(page, { isOffline: true });
   await seedJob(org);
