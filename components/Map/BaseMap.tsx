@@ -23,7 +23,7 @@ export function BaseMap({ overlay, ...props }: BaseMapProps): ReactElement {
       {...props}
       baseLayer={isSatellite ? 'satellite' : 'standard'}
       tiles={tileSource && !isSatellite ? { ...tileSource, isOffline: !isOnline } : null}
-      circles={overlay ? [overlay.geofence] : []}
+      circles={overlay ? [overlay.geofence, ...overlay.plannedDots] : []}
       lines={overlay?.lines ?? []}
     />
   );

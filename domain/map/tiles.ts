@@ -30,7 +30,7 @@ function getTileAt({ lat, lng }: Point, z: number): Tile {
 }
 
 /** `tile`, then the ancestors that an offline map can enlarge in its place. */
-export function listFallbackTiles({ z, x, y }: Tile): Tile[] {
+function listFallbackTiles({ z, x, y }: Tile): Tile[] {
   return Array.from({ length: Math.min(z, MAX_OVERZOOM_LEVEL_COUNT) + 1 }, (_, levelCount) => ({
     z: z - levelCount,
     x: x >> levelCount,

@@ -2,7 +2,7 @@ import type { MapLayer, MapPin } from '@/domain/map/map-pin';
 import { tagRecord, type TaggedRecord } from '@/domain/records/entities';
 import { useRecord } from '@/hooks/useRecord';
 
-export type PinRecord = Extract<TaggedRecord, { readonly entity: MapLayer }>;
+type PinRecord = Extract<TaggedRecord, { readonly entity: MapLayer }>;
 
 /** Null without a pin, and while the record loads. */
 export function usePinRecord(pin: MapPin | null): PinRecord | null {

@@ -9,10 +9,14 @@ import { useOrg } from '@/hooks/useOrg';
 import { listRecords } from '@/services/database/records';
 import type { MapCircle, MapLine } from '@/services/device/map';
 
+const PLANNED_DOT_RADIUS_M = 2;
+
 export type SiteOverlay = {
   readonly geofence: MapCircle;
   /** From the planned to the surveyed point of each candidate that has both. */
   readonly lines: readonly MapLine[];
+  /** A dot at the planned end of each line. The candidate's pin stands at the other end. */
+  readonly plannedDots: readonly MapCircle[];
   readonly candidates: readonly Candidate[];
 };
 
@@ -25,6 +29,18 @@ function buildSurveyLines(candidates: readonly Candidate[]): MapLine[] {
     const points = [getPlannedPoint(candidate), surveyedPoint];
     return { key: candidate.id, points, color: SURVEY_LINE_COLOR };
   });
+}
+
+function buildPlannedDots(candidates: readonly Candidate[]): MapCircle[] {
+  return candidates
+    .filter(({ surveyedLat }) => surveyedLat !== null)
+    .map((candidate) => ({
+      key: candidate.id,
+      center: getPlannedPoint(candidate),
+      radiusM: PLANNED_DOT_RADIUS_M,
+      strokeColor: SURVEY_LINE_COLOR,
+      fillColor: SURVEY_LINE_COLOR,
+    }));
 }
 
 /** What a map draws for `site`. Null without a site, and while it loads. */
@@ -45,6 +61,6 @@ export function useSiteOverlay(site: Site | null | undefined): SiteOverlay | nul
       radiusM: getGeofenceRadiusM(site, org),
       ...GEOFENCE_COLORS,
     };
-    return { geofence, lines: buildSurveyLines(candidates), candidates };
+    return { geofence, lines: buildSurveyLines(candidates), plannedDots: buildPlannedDots(candidates), candidates };
   }, [site, org, candidates]);
 }

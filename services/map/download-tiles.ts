@@ -7,7 +7,7 @@ const MAX_CONCURRENT_DOWNLOADS = 4;
 /** A server may lack single tiles or a whole level. A longer run of failures is an outage. */
 const MAX_CONSECUTIVE_FAILURE_COUNT = 150;
 
-export type TileDownloadOutcome = 'completed' | 'incomplete' | 'limitReached' | 'cancelled';
+type TileDownloadOutcome = 'completed' | 'incomplete' | 'limitReached' | 'cancelled';
 
 type TileDownloadOptions = {
   readonly files: FileService;

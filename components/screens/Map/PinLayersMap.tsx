@@ -15,7 +15,7 @@ import { getRecordRoute } from '@/utils/get-record-route';
 const PIN_ZOOM_RADIUS_M = 40;
 const ZOOM_PADDING_FACTOR = 1.15;
 
-type Selection = { readonly pin: MapPin; readonly markerPins: readonly MapPin[] };
+type Preview = { readonly pin: MapPin; readonly markerPins: readonly MapPin[] };
 
 type PinLayersMapProps = Pick<
   ClusteredMapProps,
@@ -26,27 +26,32 @@ type PinLayersMapProps = Pick<
 export function PinLayersMap(props: PinLayersMapProps): ReactElement {
   const { store } = useSession();
   const isFocused = useIsFocused();
-  const [selection, setSelection] = useState<Selection | null>(null);
-  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const [selectedPin, setSelectedPin] = useState<MapPin | null>(null);
+  const [preview, setPreview] = useState<Preview | null>(null);
   const [listedPins, setListedPins] = useState<readonly MapPin[] | null>(null);
-  const selected = usePinRecord(selection?.pin ?? null);
+  const selected = usePinRecord(selectedPin);
   const siteId = selected?.entity === 'site' ? selected.record.id : selected?.record.siteId;
   const overlay = useSiteOverlay(useRecord('site', siteId).data);
 
   function selectPin(pin: MapPin, markerPins: readonly MapPin[]): void {
-    setSelection({ pin, markerPins });
-    setIsPreviewOpen(true);
+    setSelectedPin(pin);
+    setPreview({ pin, markerPins });
+  }
+
+  function deselectPin(): void {
+    setSelectedPin(null);
+    setPreview(null);
   }
 
   function zoomToPin(pin: MapPin): void {
     const radiusM = pin.layer === 'site' && overlay ? overlay.geofence.radiusM : PIN_ZOOM_RADIUS_M;
     props.mapRef.current?.moveTo(fitRegion([pin], radiusM, ZOOM_PADDING_FACTOR));
-    setIsPreviewOpen(false);
+    setPreview(null);
   }
 
   async function openRecord({ layer, id }: MapPin): Promise<void> {
     const record = await store.findRecord(layer, id);
-    setIsPreviewOpen(false);
+    setPreview(null);
     setListedPins(null);
     if (record) {
       router.navigate(getRecordRoute(tagRecord(layer, record)));
@@ -58,20 +63,21 @@ export function PinLayersMap(props: PinLayersMapProps): ReactElement {
       <ClusteredMap
         {...props}
         overlay={overlay}
-        selectedPinId={selection?.pin.id}
+        selectedPinId={selectedPin?.id}
         onSelectPin={selectPin}
         onListPins={setListedPins}
-        onDeselect={() => setSelection(null)}
+        onDeselect={deselectPin}
       />
-      {isFocused && isPreviewOpen && selection && (
+      {isFocused && preview && (
         <PinPreviewSheet
-          pin={selection.pin}
-          extraCount={selection.markerPins.length - 1}
+          pin={preview.pin}
+          extraCount={preview.markerPins.length - 1}
           position={props.position ?? null}
-          onOpen={() => openRecord(selection.pin)}
-          onZoom={() => zoomToPin(selection.pin)}
-          onListPins={() => setListedPins(selection.markerPins)}
-          onClose={() => setIsPreviewOpen(false)}
+          onOpen={() => openRecord(preview.pin)}
+          onZoom={() => zoomToPin(preview.pin)}
+          onListPins={() => setListedPins(preview.markerPins)}
+          // A sheet reports its closing after the animation, when the next one may be open.
+ onClose={() => setPreview((current) => (current === preview ? null : current))}
         />
       )}
       {isFocused && listedPins && (

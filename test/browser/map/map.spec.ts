@@ -110,7 +110,8 @@ test('the chosen site shows its geofence and its planned-to-surveyed line', asyn
   const shapes = getMap(page).locator('.leaflet-overlay-pane path');
 
   await getMarker(page, 'Site: Larimer rooftop').click();
-  await expect(shapes).toHaveCount(2);
+  // The geofence, the line and the dot at its planned end.
+  await expect(shapes).toHaveCount(3);
 
   await getMap(page).click({ position: { x: 40, y: 120 } });
   await expect(shapes).toHaveCount(0);

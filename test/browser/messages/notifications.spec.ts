@@ -96,7 +96,8 @@ test('a push tap from a cold start opens a job that has not synced yet', async (
   openPhone,
 }) => {
   const page = await openPhone(org.surveyor);
-  await page.goto('about:blank');
+  await page.route('/closed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/closed');
   const { siteId, jobId } = await seedJob(org);
 
   await launchFromPush(page, org.surveyor);
@@ -128,6 +129,7 @@ test('the push token moves to the next user who signs in', async ({ org, openPho
 
   await openTab(page, 'Profile');
   await getRow(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await signInAndSync(page, org.installer);
 
   await expect.poll(() => fetchPushToken(org.installer)).toBe(pushToken);
