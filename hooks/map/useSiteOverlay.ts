@@ -61,6 +61,11 @@ export function useSiteOverlay(site: Site | null | undefined): SiteOverlay | nul
       radiusM: getGeofenceRadiusM(site, org),
       ...GEOFENCE_COLORS,
     };
-    return { geofence, lines: buildSurveyLines(candidates), plannedDots: buildPlannedDots(candidates), candidates };
+    return {
+      geofence,
+      lines: buildSurveyLines(candidates),
+      plannedDots: buildPlannedDots(candidates),
+      candidates,
+    };
   }, [site, org, candidates]);
 }
