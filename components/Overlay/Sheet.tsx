@@ -75,10 +75,17 @@ export function Sheet({
     sheetRef.current?.present();
   }, []);
 
+  function handleDismiss(): void {
+    // An unmounted sheet reports its dismissal after its animation, when another may be open.
+    if (sheetRef.current) {
+      onClose();
+    }
+  }
+
   return (
     <BottomSheetModal
       ref={sheetRef}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
       stackBehavior="push"
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}

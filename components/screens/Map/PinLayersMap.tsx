@@ -76,8 +76,7 @@ export function PinLayersMap(props: PinLayersMapProps): ReactElement {
           onOpen={() => openRecord(preview.pin)}
           onZoom={() => zoomToPin(preview.pin)}
           onListPins={() => setListedPins(preview.markerPins)}
-          // A sheet reports its closing after the animation, when the next one may be open.
-          onClose={() => setPreview((current) => (current === preview ? null : current))}
+          onClose={() => setPreview(null)}
         />
       )}
       {isFocused && listedPins && (
