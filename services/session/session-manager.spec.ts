@@ -152,6 +152,18 @@ describe('sign-out', () => {
     expect([...phone.device.secureItems.keys()]).toEqual(['revocations']);
   });
 
+  it("removes a disabled user's synced work", async () => {
+    const { backend, phone, surveyor, siteId } = await createFakeOrg();
+    await phone.store.save([buildAssetItem(siteId)]);
+    await phone.sync();
+    backend.patchRecord('user', surveyor.id, { authorized: false });
+
+    await phone.sync();
+    await phone.manager.stop();
+
+    expect(listDatabaseFiles(phone)).toEqual([]);
+  });
+
   it('keeps a photo file that has not been uploaded', async () => {
     const { backend, phone, surveyor, jobId } = await createFakeOrg();
     const photoId = await phone.addPhoto(createPhotoBytes(), {

@@ -6,7 +6,6 @@ import type { LoginResponse } from '@/domain/sync/protocol';
 import { requestTokens } from '@/services/api/auth-api';
 import type { SignOutReason } from '@/services/api/authenticated-client';
 import { createHttpClient } from '@/services/api/http-client';
-import type { Db } from '@/services/database/local-database';
 import type { Unsubscribe } from '@/services/device/subscription';
 import {
   readCredentials,
@@ -15,9 +14,8 @@ import {
 } from '@/services/session/credentials';
 import { RevocationQueue } from '@/services/session/revocation-queue';
 import { openSession, type Session, type SessionDevice } from '@/services/session/session';
+import { mayHoldUnsyncedWork } from '@/services/session/unsynced-work';
 import { hasUserDatabase, removeUserData } from '@/services/session/user-storage';
-import { readCheckpoint } from '@/services/sync/checkpoint';
-import { countQueue } from '@/services/sync/queue/queue-state';
 
 export type AuthState = {
   /** `failed` means that the database cannot be opened or is not encrypted. */
@@ -28,12 +26,6 @@ export type AuthState = {
 };
 
 const LOADING_STATE: AuthState = { status: 'loading', signOutReason: null, session: null };
-
-async function hasUnsyncedWork(db: Db): Promise<boolean> {
-  const { pendingCount, attentionCount } = await countQueue(db);
-  // Until a resync completes, it is unknown which photo files the server has lost.
-  return pendingCount + attentionCount > 0 || (await readCheckpoint(db)).isResyncing;
-}
 
 /** Decides who is signed in. Its operations run one at a time. */
 export class SessionManager {
@@ -99,7 +91,8 @@ export class SessionManager {
       try {
         await this.revokeCredentials(pushToken ?? undefined);
       } finally {
-        if (!(await session.store.database.closeAfter(hasUnsyncedWork))) {
+        const { database } = session.store;
+        if (!(await database.closeAfter((db) => mayHoldUnsyncedWork(db, signOutReason)))) {
           await removeUserData(this.device, userId);
         }
       }
