@@ -1,5 +1,5 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { DeviceContext } from '@/context/DeviceContext';
 import { SessionProvider } from '@/context/SessionContext';
 import { useAuth } from '@/hooks/useAuth';
@@ -15,6 +15,9 @@ import { buildSiteItem } from '@/test/support/push-items';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
 
+// The query cache's garbage collection timers would keep Jest from exiting.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+
 let backend: FakeBackend;
 let phone: Phone;
 
@@ -28,7 +31,9 @@ beforeEach(async () => {
 afterEach(() => phone.destroy());
 
 function StartupGate({ children }: { children: ReactNode }) {
-  return useAuth().status === 'loading' ? null : children;
+  const { status } = useAuth();
+  // As in the app, no screen stays mounted across a sign-out.
+  return status === 'loading' ? null : <Fragment key={status}>{children}</Fragment>;
 }
 
 function Providers({ children }: { children: ReactNode }) {

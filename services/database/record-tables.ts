@@ -125,6 +125,7 @@ export const assets = sqliteTable(
   (table) => [
     index('asset_siteId').on(table.siteId),
     index('asset_serialKey').on(table.serialKey),
+    index('asset_catalog').on(table.make, table.model, table.serialKey, table.mac, table.type),
     index('asset_mac')
       .on(table.mac)
       .where(sql`mac is not null`),

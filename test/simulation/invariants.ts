@@ -105,6 +105,10 @@ export async function findDamagedPhotos(
     .filter(([fileId, content]) => !content?.equals(photoBytes.get(fileId)))
     .map(([fileId, content]) => ({
       kind: 'photo',
-      details: { fileId, byteCount: content?.length },
+      details: {
+        fileId,
+        byteCount: content?.length,
+        photos: server.photo.filter((photo) => photo.fileId === fileId),
+      },
     }));
 }

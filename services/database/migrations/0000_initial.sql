@@ -52,6 +52,7 @@ CREATE TABLE `asset` (
 --> statement-breakpoint
 CREATE INDEX `asset_siteId` ON `asset` (`siteId`);--> statement-breakpoint
 CREATE INDEX `asset_serialKey` ON `asset` (`serialKey`);--> statement-breakpoint
+CREATE INDEX `asset_catalog` ON `asset` (`make`,`model`,`serialKey`,`mac`,`type`);--> statement-breakpoint
 CREATE INDEX `asset_mac` ON `asset` (`mac`) WHERE mac is not null;--> statement-breakpoint
 CREATE TABLE `candidate` (
 	`siteId` text GENERATED ALWAYS AS (data ->> 'siteId') STORED NOT NULL,

@@ -4,7 +4,7 @@ import { RuleError } from '@/domain/rules/rule-error';
 import type { PushResponse, PushResult } from '@/domain/sync/protocol';
 import type { Transaction } from '@/services/database/local-database';
 import { outbox, type OutboxItem } from '@/services/database/local-tables';
-import { findRecord, listRecords } from '@/services/database/records';
+import { findRecord, listRecords, putRecords } from '@/services/database/records';
 import { splitIntoGroups, type BatchItem } from '@/services/sync/engine/push-batch';
 import {
   UNSYNCED_STATES,
@@ -28,6 +28,7 @@ async function copySurveyToDraft(
   transaction: Transaction,
   author: Author,
   item: OutboxItem,
+  { server }: PushResult,
 ): Promise<void> {
   const { db } = transaction;
   const surveyItems = await listItems(
@@ -49,6 +50,8 @@ async function copySurveyToDraft(
       );
     }
     await editOverlay(transaction, surveyItems, () => deleteItems(transaction, surveyItems));
+    // Until the next pull, the pulled copy would look like an editable draft with old answers.
+    await putRecords(transaction, 'surveyResponse', server ? [server] : []);
   } catch (error) {
     // If the rules refuse the copy, the survey's items stay under "Needs attention".
     if (!(error instanceof RuleError)) {
@@ -151,7 +154,7 @@ export async function storePushResults(
   );
   for (const item of refusedItems) {
     if (isSubmittedSurveyConflict(getResult(item))) {
-      await copySurveyToDraft(transaction, author, item);
+      await copySurveyToDraft(transaction, author, item, getResult(item));
     }
   }
 }
