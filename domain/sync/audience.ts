@@ -34,8 +34,12 @@ export async function getAudience(
       return record.status === 'draft' ? [record.authorId] : null;
     case 'notification':
       return [record.userId];
-    case 'photo':
-      return getParentAudience(PHOTO_PARENT_ENTITIES[record.parentType], record.parentId, records);
+    case 'photo': {
+      const parentEntity = PHOTO_PARENT_ENTITIES[record.parentType];
+      const audience = await getParentAudience(parentEntity, record.parentId, records);
+      // An author who has lost access to the job must still be able to upload the file.
+      return audience && [...new Set([...audience, record.authorId])];
+    }
     case 'history':
       return getParentAudience(record.entity, record.entityId, records);
     default:

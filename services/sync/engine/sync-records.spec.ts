@@ -216,6 +216,26 @@ describe('conflicts', () => {
     const photo = backend.listRecords('photo').find(({ parentId }) => parentId === draft.id);
     expect(backend.storage.files.get(photo.fileId)).toEqual(content);
   });
+
+  it('shows a survey as submitted as soon as its conflict is known', async () => {
+    const { backend, phone, surveyor, buildSurveyItem } = await createFakeOrg();
+    const survey = buildSurveyItem({ note: 'Submitted' });
+    await phone.store.save([survey]);
+    await phone.sync();
+    await phone.updateRecord('surveyResponse', survey.entityId, { values: { note: 'Mine' } });
+    backend.intercept('/sync/push', async (request, send) => {
+      await backend.storage.push(surveyor, [
+        buildUpdateItem('surveyResponse', survey.entityId, SUBMISSION),
+      ]);
+      return send(request).finally(() => phone.device.setOnline(false));
+    });
+
+    await phone.sync();
+
+    expect((await phone.store.findRecord('surveyResponse', survey.entityId)).status).toBe(
+      'submitted',
+    );
+  });
 });
 
 describe('a wrong phone clock', () => {
@@ -261,6 +281,22 @@ describe('a new epoch', () => {
     expect(await phone.listRecords('job')).toMatchObject([{ id: ownJob.entityId }]);
     expect(phone.store.getUser().role).toBe('surveyor');
     expect(phone.status).toMatchObject({ pendingCount: 0, attentionCount: 0 });
+  });
+
+  it('uploads the photo of a job that its author may no longer see', async () => {
+    const { backend, coordinator, jobId, signInPhone } = await createFakeOrg();
+    const phone = await signInPhone(coordinator);
+    const photoId = await phone.addPhoto(createPhotoBytes(), {
+      parentType: 'install',
+      parentId: jobId,
+    });
+    backend.intercept('/photos', 'timeout');
+    await phone.sync();
+
+    backend.patchRecord('user', coordinator.id, { role: 'surveyor' });
+    await phone.sync();
+
+    expect(backend.storage.files.has(photoId)).toBe(true);
   });
 
   it('replays lost work before the newer items that build on it', async () => {
