@@ -15,6 +15,11 @@ type AuthenticatedClientOptions = {
   readonly onRefused: (reason: SignOutReason) => void;
 };
 
+type AuthenticatedClient = {
+  readonly api: AxiosInstance;
+  readonly requestAccessToken: () => Promise<string>;
+};
+
 /** A proxy or a captive portal may also answer 401 or 403, but without our error body. */
 function isRefusal(error: unknown): error is ApiError {
   return (
@@ -25,7 +30,9 @@ function isRefusal(error: unknown): error is ApiError {
 }
 
 /** A client that sends the bearer token. On 401 it runs one refresh for all waiting requests. */
-export function createAuthenticatedClient(options: AuthenticatedClientOptions): AxiosInstance {
+export function createAuthenticatedClient(
+  options: AuthenticatedClientOptions,
+): AuthenticatedClient {
   const { device, signal, saveTokens, onRefused } = options;
   const publicApi = createHttpClient(device, signal);
   let { tokens } = options;
@@ -81,5 +88,11 @@ export function createAuthenticatedClient(options: AuthenticatedClientOptions): 
     }
     throw error;
   });
-  return client;
+
+  async function requestAccessToken(): Promise<string> {
+    await shareRefresh();
+    return tokens.accessToken;
+  }
+
+  return { api: client, requestAccessToken };
 }

@@ -27,6 +27,8 @@ export type Session = {
   readonly queue: QueueActions;
   readonly photos: PhotoLibrary;
   readonly api: AxiosInstance;
+  /** A new access token, for a transfer that does not go through `api`. */
+  readonly requestAccessToken: () => Promise<string>;
   /** Aborts all requests and stops sync. The database stays open. */
   stop(): Promise<void>;
 };
@@ -56,7 +58,7 @@ async function startSession(database: LocalDatabase, options: SessionOptions): P
 
   const abortController = new AbortController();
   const { signal } = abortController;
-  const api = createAuthenticatedClient({
+  const { api, requestAccessToken } = createAuthenticatedClient({
     device,
     signal,
     tokens: credentials,
@@ -75,7 +77,7 @@ async function startSession(database: LocalDatabase, options: SessionOptions): P
     abortController.abort();
     await sync.stop();
   }
-  return { store, sync, queue: new QueueActions(store), photos, api, stop };
+  return { store, sync, queue: new QueueActions(store), photos, api, requestAccessToken, stop };
 }
 
 export async function openSession(options: SessionOptions): Promise<Session> {
