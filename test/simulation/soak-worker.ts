@@ -11,4 +11,8 @@ process.on('message', async (options: EpisodeOptions) => {
     process.send({ episode: null });
   }
 });
-process.on('disconnect', async () => (await cluster).stop());
+process.on('disconnect', async () => {
+  await (await cluster).stop();
+  // An interrupted episode would retry its sign-ins forever.
+  process.exit();
+});
