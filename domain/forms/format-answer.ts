@@ -22,12 +22,21 @@ export function getOptionLabel(field: FormField, option: string): string {
   return getOwnValue(field.optionLabels, option);
 }
 
+/** `text` in `language`, or as it is if the template has no translation of it. */
+export function translateFormText(
+  { translations }: Pick<FormTemplate, 'translations'>,
+  language: string,
+  text: string,
+): string {
+  return getOwnValue(translations[language], text);
+}
+
 /** `template` with its titles, labels, hints and option labels in `language`, where it has them. */
 export function localizeTemplate<
   Template extends Pick<FormTemplate, 'sections' | 'fields' | 'translations'>,
 >(template: Template, language: string): Template {
   const translateText = (text: string): string =>
-    getOwnValue(template.translations[language], text);
+    translateFormText(template, language, text);
   return {
     ...template,
     sections: template.sections.map((section) => ({

@@ -8,11 +8,8 @@ function findDuplicateKeys(parts: readonly { key: string }[]): Problem[] {
     .map(({ key }) => ({ code: 'duplicate_form_key', field: key, params: { key } }));
 }
 
-function validateField(field: FormField, form: FormDefinition): Problem[] {
+export function validateFieldSettings(field: FormField): Problem[] {
   const subject = { field: field.key, params: { label: field.label } };
-  if (field.section !== undefined && !form.sections.some(({ key }) => key === field.section)) {
-    return [{ code: 'unknown_section', ...subject }];
-  }
   if (field.kind === 'select' && !field.options?.length) {
     return [{ code: 'options_required', ...subject }];
   }
@@ -20,6 +17,13 @@ function validateField(field: FormField, form: FormDefinition): Problem[] {
     return [{ code: 'invalid_range', ...subject }];
   }
   return [];
+}
+
+function validateField(field: FormField, form: FormDefinition): Problem[] {
+  if (field.section !== undefined && !form.sections.some(({ key }) => key === field.section)) {
+    return [{ code: 'unknown_section', field: field.key, params: { label: field.label } }];
+  }
+  return validateFieldSettings(field);
 }
 
 function canBeMet(condition: FieldCondition, field: FormField | undefined): boolean {

@@ -33,7 +33,7 @@ export function ZoomablePhoto({ photo }: { readonly photo: Photo }): ReactElemen
         <ResumableZoom extendGestures maxScale={MAX_SCALE}>
           <Image
             accessible
-            alt={photo.caption || t('title')}
+            accessibilityLabel={photo.caption || t('title')}
             source={{ uri }}
             contentFit="contain"
             // A bitmap scaled down to the view would blur when zoomed.

@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/Card/RowGroup';
 import { OutlineRow } from '@/components/screens/Templates/OutlineRow';
 import type { IconName } from '@/constants/icon-name';
 import { listSectionFields, moveField, moveSection } from '@/domain/forms/editing/form-edits';
+import { translateFormText } from '@/domain/forms/format-answer';
 import type { FieldKind, FormSection } from '@/domain/records/form-template';
 import { useSectionTitle } from '@/hooks/survey/useSectionTitle';
 import type { TemplateDraft } from '@/hooks/templates/useTemplateDraft';
@@ -28,7 +29,7 @@ type SectionOutlineProps = {
 
 export function SectionOutline({ draft, section }: SectionOutlineProps): ReactElement {
   const { form, saveForm } = draft;
-  const { t } = useTranslation(['templates', 'common']);
+  const { t, i18n } = useTranslation(['templates', 'common']);
   const router = useRouter();
   const getSectionTitle = useSectionTitle();
   const fields = listSectionFields(form, section?.key);
@@ -38,7 +39,7 @@ export function SectionOutline({ draft, section }: SectionOutlineProps): ReactEl
     <RowGroup>
       <OutlineRow
         icon={isExpanded ? 'chevron-down' : 'chevron-forward'}
-        name={getSectionTitle(section)}
+        name={translateFormText(form, i18n.language, getSectionTitle(section))}
         details={[
           t('section.fieldCount', { count: fields.length }),
           section?.repeatLabel && t('section.repeats'),
@@ -55,7 +56,7 @@ export function SectionOutline({ draft, section }: SectionOutlineProps): ReactEl
           <OutlineRow
             key={field.key}
             icon={KIND_ICONS[field.kind]}
-            name={field.label}
+            name={translateFormText(form, i18n.language, field.label)}
             details={[
               t(`kind.${field.kind}`),
               field.required && t('common:required'),

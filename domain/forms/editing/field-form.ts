@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { getOptionLabel, isLengthField } from '@/domain/forms/format-answer';
 import { isNumericField } from '@/domain/forms/typed-answer';
+import { validateFieldSettings } from '@/domain/forms/validate-form';
 import { acceptValue, type Validation } from '@/domain/problems';
 import { requiredTextSchema, textSchema } from '@/domain/records/fields';
 import { formFieldSchema, type FormField } from '@/domain/records/form-template';
@@ -159,6 +160,9 @@ export function createFieldSchema(
       } else {
         limit.problems.forEach(({ code, params }) => addIssue(name, code, params));
       }
+    }
+    for (const { code, params } of validateFieldSettings(field)) {
+      addIssue(code === 'options_required' ? 'options' : 'max', code, params);
     }
     return { field, spanishLabel: values.spanishLabel };
   });
