@@ -28,7 +28,7 @@ const SectionTab = memo(function SectionTab({
   progress,
   scrollRef,
 }: SectionTabProps): ReactElement {
-  const { requiredCount, completedCount, problemCount, hasAnswers } = progress;
+  const { requiredCount, completedCount, problemCount, hasAnswers, hasWarnings } = progress;
   const { t } = useTranslation('survey');
   const styles = useStyles();
   const { form } = useFormScope();
@@ -54,7 +54,8 @@ const SectionTab = memo(function SectionTab({
       style={[styles.tab, isSelected && styles.selected]}
     >
       {hasErrors && <Icon name="alert-circle" size={18} color="error" />}
-      {isComplete && <Icon name="checkmark-circle" size={18} color="success" />}
+      {!hasErrors && hasWarnings && <Icon name="warning" size={18} color="warning" />}
+      {isComplete && !hasWarnings && <Icon name="checkmark-circle" size={18} color="success" />}
       <AppText variant="bodyStrong" color={isSelected ? 'accent' : 'ink'}>
         {title}
       </AppText>

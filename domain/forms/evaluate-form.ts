@@ -25,6 +25,8 @@ export type Progress = {
   readonly completedCount: number;
   readonly problemCount: number;
   readonly hasAnswers: boolean;
+  /** Whether a question has a CBRS warning or a clearance shortfall. */
+  readonly hasWarnings: boolean;
 };
 
 export type FormEvaluation = {
@@ -57,6 +59,9 @@ export function evaluateForm(
   const pages = listPages(form, state);
   const problems = validateAnswers(form, state);
   const problemKeys = new Set(problems.map(({ field }) => field));
+  const cbrsWarnings = listCbrsWarnings(form, state);
+  const shortfalls = listShortfalls(form, state, clearanceOverrides);
+  const warningKeys = new Set([...cbrsWarnings, ...shortfalls].map(({ field }) => field));
 
   function measureProgress(questions: readonly Question[]): Progress {
     const required = questions.filter(({ isRequired }) => isRequired);
@@ -65,6 +70,7 @@ export function evaluateForm(
       completedCount: required.filter(({ answerKey }) => !problemKeys.has(answerKey)).length,
       problemCount: questions.filter(({ answerKey }) => problemKeys.has(answerKey)).length,
       hasAnswers: questions.some(({ answerKey }) => isAnswered(state.values[answerKey])),
+      hasWarnings: questions.some(({ answerKey }) => warningKeys.has(answerKey)),
     };
   }
 
@@ -73,7 +79,7 @@ export function evaluateForm(
     progress: measureProgress(pages.flatMap(({ instances }) => instances.flat())),
     pageProgress: pages.map(({ instances }) => measureProgress(instances.flat())),
     problems,
-    cbrsWarnings: listCbrsWarnings(form, state),
-    shortfalls: listShortfalls(form, state, clearanceOverrides),
+    cbrsWarnings,
+    shortfalls,
   };
 }

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { buildJobMove } from '@/domain/sync/write';
 import { listRecords } from '@/services/database/records';
 import { findSurveyContext } from '@/services/queries/surveys';
-import { prepareSurvey } from '@/services/surveys/prepare-survey';
+import { prepareCorrection, prepareSurvey } from '@/services/surveys/prepare-survey';
 import { buildDraftUpdate } from '@/services/surveys/survey-writes';
 import { SUBMISSION, createFakeOrg } from '@/test/fake/fake-org';
 import { SITE_POINT, buildUpdateItem } from '@/test/support/push-items';
@@ -20,7 +20,7 @@ async function createSurveyJob() {
     return surveyId;
   }
 
-  return { ...org, store, openSurvey, submitSurvey };
+  return { ...org, store, candidate: candidate!, openSurvey, submitSurvey };
 }
 
 it('starts an assigned job', async () => {
@@ -51,6 +51,17 @@ it('copies the submission of a returned job to a new draft', async () => {
   const draft = await store.findRecord('surveyResponse', await openSurvey());
 
   expect(draft).toMatchObject({ status: 'draft', values: { note: 'First visit' } });
+});
+
+it('makes one draft however often a submission is corrected', async () => {
+  const { store, jobId, candidate, submitSurvey } = await createSurveyJob();
+  await submitSurvey();
+
+  await prepareCorrection(store, jobId, candidate);
+  await prepareCorrection(store, jobId, candidate);
+
+  const surveys = await listRecords(store.db, 'surveyResponse', 'jobId', [jobId]);
+  expect(surveys.map(({ status }) => status).sort()).toEqual(['draft', 'submitted']);
 });
 
 it("leaves the survey screen's query result equal after an autosave", async () => {

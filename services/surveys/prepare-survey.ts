@@ -29,7 +29,7 @@ async function createDraft(store: LocalStore, job: Job, candidate: Candidate): P
 }
 
 /** Saves a draft with the answers and photos of `submission`, and returns its id. */
-export async function copyToDraft(store: LocalStore, submission: SurveyResponse): Promise<string> {
+async function copyToDraft(store: LocalStore, submission: SurveyResponse): Promise<string> {
   const photos = await listPhotos(store.db, 'survey', submission.id);
   const writes = buildDraftCopy(submission, photos, store.createId);
   await store.saveEach(writes);
@@ -57,4 +57,15 @@ export async function prepareSurvey(
     return createDraft(store, job, candidate);
   }
   return stage === 'returned' ? copyToDraft(store, survey) : survey.id;
+}
+
+/** Like `prepareSurvey`, but a survey that is already submitted is copied to a new draft. */
+export async function prepareCorrection(
+  store: LocalStore,
+  jobId: string,
+  candidate: Candidate,
+): Promise<string> {
+  const surveyId = await prepareSurvey(store, jobId, candidate);
+  const survey = await store.findRecord('surveyResponse', surveyId);
+  return survey?.status === 'submitted' ? copyToDraft(store, survey) : surveyId;
 }

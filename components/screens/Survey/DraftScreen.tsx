@@ -18,6 +18,7 @@ import { useSubmitSurvey } from '@/hooks/survey/useSubmitSurvey';
 import { useSurveyTitles } from '@/hooks/survey/useSurveyTitles';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useSession } from '@/hooks/useSession';
+import { waitForCaptures } from '@/services/photos/capture-target';
 import type { SurveyContext } from '@/services/queries/surveys';
 import { confirmAction } from '@/store/dialog-store';
 
@@ -49,6 +50,7 @@ function DraftForm({
       isDestructive: true,
     });
     if (isConfirmed) {
+      await waitForCaptures();
       // An autosave that ran after the deletion would restore the draft.
       await editor.saver.flushChanges();
       await store.save([buildDelete('surveyResponse', context.surveyId)]);

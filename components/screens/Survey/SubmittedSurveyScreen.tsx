@@ -15,7 +15,7 @@ import { useRecord } from '@/hooks/useRecord';
 import { useSession } from '@/hooks/useSession';
 import { useUnits } from '@/hooks/useUnits';
 import type { SurveyContext } from '@/services/queries/surveys';
-import { copyToDraft } from '@/services/surveys/prepare-survey';
+import { prepareCorrection } from '@/services/surveys/prepare-survey';
 
 export function SubmittedSurveyScreen({
   context,
@@ -32,8 +32,8 @@ export function SubmittedSurveyScreen({
   const { data: author } = useRecord('user', query.data?.authorId);
   const canCorrect = context.job !== null && canWorkOnJob(context.job, user.id);
 
-  async function correctSurvey(survey: SurveyResponse): Promise<void> {
-    router.replace(`/survey/${await copyToDraft(store, survey)}`);
+  async function correctSurvey({ jobId }: SurveyResponse): Promise<void> {
+    router.replace(`/survey/${await prepareCorrection(store, jobId, context.candidate)}`);
   }
 
   return (

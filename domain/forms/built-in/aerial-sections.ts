@@ -60,7 +60,6 @@ export const STRAND_SECTION: SectionDefinition = {
   showWhen: IS_STRAND_MOUNT,
   fields: [
     { key: 'attachmentHeight', label: 'Attachment height', kind: 'height', required: true },
-    { key: 'midSpanHeight', label: 'Mid-span height', kind: 'height', required: true },
     {
       key: 'surfaceCrossed',
       label: 'Surface crossed',
@@ -75,6 +74,7 @@ export const STRAND_SECTION: SectionDefinition = {
         texas_highway: 'Texas highway',
       }),
     },
+    { key: 'midSpanHeight', label: 'Mid-span height', kind: 'height', required: true },
     { key: 'nextPoleTag', label: 'Next pole tag', kind: 'text' },
     {
       key: 'spanLength',
