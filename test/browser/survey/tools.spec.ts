@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { POLE_HEIGHT_M } from '@/dev/stand-ins/ar/pole-scene';
 import { scanBarcode, tapPole } from '@/test/browser/support/capture';
 import { test } from '@/test/browser/support/fixtures';
 import { getButton, getField, getInput, getText, setDevice } from '@/test/browser/support/phone';
@@ -21,7 +22,7 @@ test('acceptance check 8: an accepted AR height has the method ar until it is re
 
   await expect(getField(page, HEIGHT_LABEL)).toContainText('Measured with AR');
   await expect.poll(pullSurvey).toMatchObject({
-    values: { antennaHeight: expect.closeTo(7.5, 1) },
+    values: { antennaHeight: expect.closeTo(POLE_HEIGHT_M, 1) },
     heightMethods: { antennaHeight: 'ar' },
   });
 
