@@ -69,7 +69,12 @@ it('renders only the edited field for a keystroke', () => {
 
   typeText('Voltage', '90');
 
-  expect(getRenders()).toEqual({ fields: ['Voltage'], controls: [], pageCount: 0, progressCount: 0 });
+  expect(getRenders()).toEqual({
+    fields: ['Voltage'],
+    controls: [],
+    pageCount: 0,
+    progressCount: 0,
+  });
 });
 
 it('also renders the progress and its own tab when the keystroke answers a required field', () => {

@@ -35,8 +35,7 @@ export function translateFormText(
 export function localizeTemplate<
   Template extends Pick<FormTemplate, 'sections' | 'fields' | 'translations'>,
 >(template: Template, language: string): Template {
-  const translateText = (text: string): string =>
-    translateFormText(template, language, text);
+  const translateText = (text: string): string => translateFormText(template, language, text);
   return {
     ...template,
     sections: template.sections.map((section) => ({

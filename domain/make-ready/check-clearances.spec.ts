@@ -14,7 +14,10 @@ function checkAnswers(answers: Answers, overrides = {}) {
 }
 
 function buildGroundCase(key: string, feet: number) {
-  const buildAnswers = (inches: number) => ({ surfaceCrossed: key, midSpanHeight: toMetres(inches) });
+  const buildAnswers = (inches: number) => ({
+    surfaceCrossed: key,
+    midSpanHeight: toMetres(inches),
+  });
   return { key, minimumIn: feet * 12, buildAnswers };
 }
 
@@ -58,7 +61,12 @@ describe.each(CASES)('$key', ({ key, minimumIn, buildAnswers }) => {
 });
 
 it('keeps the full clearance to a neutral if the strand is not bonded', () => {
-  const answers = { ...BONDED_NEUTRAL, isBonded: false, attachmentHeight: 6, powerHeightAtPole: 6.9 };
+  const answers = {
+    ...BONDED_NEUTRAL,
+    isBonded: false,
+    attachmentHeight: 6,
+    powerHeightAtPole: 6.9,
+  };
   expect(checkAnswers(answers)).toMatchObject([{ key: 'power_at_pole' }]);
 });
 

@@ -14,7 +14,7 @@ export function usePublishTemplate(draft: TemplateDraft): () => Promise<void> {
   const { type } = draft.published;
 
   return async function publishTemplate() {
-    assertNoProblems(validateForm(draft.form));
+    assertNoProblems(validateForm(draft.localizedForm));
     // The server refuses a version number that another admin has taken meanwhile.
     if ((await sync.requestSync()) !== 'completed') {
       showErrorToast(t('publish.offline'));

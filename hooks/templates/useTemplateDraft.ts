@@ -1,5 +1,7 @@
 import isEqual from 'fast-deep-equal';
+import { useTranslation } from 'react-i18next';
 import type { EditableForm } from '@/domain/forms/editing/form-edits';
+import { localizeTemplate } from '@/domain/forms/format-answer';
 import type { FormTemplate } from '@/domain/records/form-template';
 import { useLocalValue } from '@/hooks/useLocalValue';
 
@@ -7,6 +9,8 @@ type StoredDraft = { readonly baseVersion: number; readonly form: EditableForm }
 
 export type TemplateDraft = StoredDraft & {
   readonly published: FormTemplate;
+  /** `form` in the user's language, for display only. */
+  readonly localizedForm: EditableForm;
   readonly hasChanges: boolean;
   readonly saveForm: (form: EditableForm) => Promise<void>;
   readonly discardChanges: () => Promise<void>;
@@ -15,6 +19,7 @@ export type TemplateDraft = StoredDraft & {
 /** The unpublished edits of a form, which stay on this phone. Null while they load. */
 export function useTemplateDraft(published: FormTemplate): TemplateDraft | null {
   const { type, version, sections, fields, translations } = published;
+  const { language } = useTranslation().i18n;
   const [storedDraft, setStoredDraft, isLoaded] = useLocalValue<StoredDraft | null>(
     `templateDraft.${type}`,
     null,
@@ -34,6 +39,7 @@ export function useTemplateDraft(published: FormTemplate): TemplateDraft | null 
   return {
     ...draft,
     published,
+    localizedForm: localizeTemplate(draft.form, language),
     hasChanges: storedDraft !== null,
     saveForm,
     discardChanges: () => setStoredDraft(null),

@@ -110,7 +110,7 @@ function FieldEditor({ draft }: { readonly draft: TemplateDraft }): ReactElement
         </Controlled>
       </RowGroup>
       <KindSettings control={control} />
-      <FieldRules control={control} form={form} fieldKey={original.key} />
+      <FieldRules control={control} form={draft.localizedForm} fieldKey={original.key} />
     </ScrollScreen>
   );
 }

@@ -103,7 +103,7 @@ function SectionEditor({ draft }: { readonly draft: TemplateDraft }): ReactEleme
               {...input}
               label={t('condition.show')}
               noneLabel={t('condition.always')}
-              sources={listConditionSources(form, sectionKey)}
+              sources={listConditionSources(draft.localizedForm, sectionKey)}
             />
           )}
         </Controlled>

@@ -6,8 +6,6 @@ import { FormBody } from '@/components/Survey/FormBody';
 import { FormFooter } from '@/components/Survey/FormFooter';
 import { SurveyFormContext, type SurveyFormScope } from '@/context/SurveyFormContext';
 import { EMPTY_DRAFT } from '@/domain/forms/draft-state';
-import type { EditableForm } from '@/domain/forms/editing/form-edits';
-import { localizeTemplate } from '@/domain/forms/format-answer';
 import type { FormDefinition } from '@/domain/forms/layout';
 import { removeInstance } from '@/domain/forms/repeat-instances';
 import { useCheckAnswers } from '@/hooks/survey/useCheckAnswers';
@@ -26,9 +24,9 @@ function createPreviewScope(template: FormDefinition): SurveyFormScope {
   };
 }
 
-function TemplatePreview({ template }: { readonly template: EditableForm }): ReactElement {
-  const { t, i18n } = useTranslation('templates');
-  const [scope] = useState(() => createPreviewScope(localizeTemplate(template, i18n.language)));
+function TemplatePreview({ template }: { readonly template: FormDefinition }): ReactElement {
+  const { t } = useTranslation('templates');
+  const [scope] = useState(() => createPreviewScope(template));
   const checkAnswers = useCheckAnswers(scope.form);
 
   function reportValidity(): void {
@@ -52,6 +50,8 @@ function TemplatePreview({ template }: { readonly template: EditableForm }): Rea
 
 export function TemplatePreviewScreen(): ReactElement {
   return (
-    <TemplateDraftLoader>{({ form }) => <TemplatePreview template={form} />}</TemplateDraftLoader>
+    <TemplateDraftLoader>
+      {({ localizedForm }) => <TemplatePreview template={localizedForm} />}
+    </TemplateDraftLoader>
   );
 }

@@ -23,7 +23,7 @@ function TemplateOutline({ draft }: { readonly draft: TemplateDraft }): ReactEle
   const router = useRouter();
   const { describeProblems } = useErrorText();
   const publishTemplate = usePublishTemplate(draft);
-  const [firstProblem] = validateForm(form);
+  const [firstProblem] = validateForm(draft.localizedForm);
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirmAction({

@@ -41,7 +41,9 @@ export function listFieldUses(
   const isRemoved = (part?: FormField | FieldCondition): boolean =>
     removedFields.some(({ key }) => key === part?.key);
   const listLabels = (keys: readonly string[]): string[] =>
-    removedFields.filter(({ key }) => keys.includes(key)).map(({ label }) => label);
+    form.fields
+      .filter((field) => isRemoved(field) && keys.includes(field.key))
+      .map(({ label }) => label);
   const dependentSections = form.sections.filter(({ showWhen }) => isRemoved(showWhen));
   const dependentFields = form.fields.filter(
     (field) => !isRemoved(field) && (isRemoved(field.showWhen) || isRemoved(field.requiredWhen)),

@@ -34,7 +34,11 @@ it('makes a valid key from any label', () => {
 
 it('moves a field within its section', () => {
   const form = moveField(HMNO_TEMPLATE, getField('notes'), -1);
-  expect(listKeys(listSectionFields(form, 'outcome'))).toEqual(['verdict', 'notes', 'verdictReason']);
+  expect(listKeys(listSectionFields(form, 'outcome'))).toEqual([
+    'verdict',
+    'notes',
+    'verdictReason',
+  ]);
 });
 
 it("does not move a section's first field up", () => {

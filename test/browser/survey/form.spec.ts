@@ -101,7 +101,10 @@ test('removing a sector moves the next one up', async ({ org, openPhone }) => {
   await expect(getInput(page, 'Antenna gain')).toHaveValue('18');
 });
 
-test('a broken clearance is shown at once and logged as a violation', async ({ org, openPhone }) => {
+test('a broken clearance is shown at once and logged as a violation', async ({
+  org,
+  openPhone,
+}) => {
   await seedDraft(org, HMNO_ANSWERS, 'hmno_survey');
   const settings = { units: 'imperial', clearanceMinimumsM: { road: 4.8768 } };
   await org.admin.seedItems([buildUpdateItem('org', org.id, settings)]);

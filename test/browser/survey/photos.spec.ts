@@ -52,7 +52,10 @@ test('a portrait gallery photo arrives upright at 2048 px, with no GPS tag', asy
 
   await pickPhotos(page, getField(page, 'Mount photo'), [jpeg]);
 
-  await expect(getThumbnails(page, 'Uploaded').locator('img')).toHaveJSProperty('naturalWidth', 300);
+  await expect(getThumbnails(page, 'Uploaded').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    300,
+  );
   const [photo] = await pullPhotos(org);
   const { body } = await org.surveyor.get(photo.remoteUrl);
   expect(await sharp(body).metadata()).toMatchObject({ width: 1536, height: 2048 });
@@ -78,7 +81,8 @@ test('a survey with 60 photos is submitted with all of them', async ({ org, open
   await pickPhotos(page, getField(page, 'View north'), Array(58).fill(await createJpeg()));
   await getButton(page, 'Submit').click();
 
-  const countUploads = async () => (await pullPhotos(org)).filter((photo) => photo.remoteUrl).length;
+  const countUploads = async () =>
+    (await pullPhotos(org)).filter((photo) => photo.remoteUrl).length;
   await expect.poll(countUploads, { timeout: 150_000 }).toBe(60);
   await expect
     .poll(() => org.coordinator.pullRecord('surveyResponse', surveyId))
@@ -98,7 +102,10 @@ test('a photo survives the end of the app while the camera is open', async ({ or
   await expect(getThumbnails(getField(page, 'Power photo'))).toBeInViewport();
 });
 
-test('a photo survives the end of the app while the gallery is open', async ({ org, openPhone }) => {
+test('a photo survives the end of the app while the gallery is open', async ({
+  org,
+  openPhone,
+}) => {
   await seedDraft(org);
   const page = await openPhone(org.surveyor);
   await openDraft(page, 'Photos');
