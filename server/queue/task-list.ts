@@ -4,18 +4,21 @@ import { sendCode } from '@/server/mail/send-code';
 import { checkPushReceipts } from '@/server/push/push-receipts';
 import { sendPushes } from '@/server/push/send-pushes';
 import { deleteExpiredData } from '@/server/queue/delete-expired-data';
+import { releaseAbandonedJobs } from '@/server/queue/release-abandoned-jobs';
 import type { Task, TaskContext, TaskName } from '@/server/queue/task';
 
 const TASKS: Record<TaskName, Task> = {
   send_code: sendCode,
   send_pushes: sendPushes,
   check_push_receipts: checkPushReceipts,
+  release_abandoned_jobs: releaseAbandonedJobs,
   delete_expired_data: deleteExpiredData,
 };
 
 /** The first entry picks up the pushes whose job was running in a process that was killed. */
 export const CRONTAB = `
 * * * * * send_pushes ?jobKey=send_pushes:pending
+* * * * * release_abandoned_jobs ?jobKey=release_abandoned_jobs
 17 3 * * * delete_expired_data ?jobKey=delete_expired_data
 `;
 

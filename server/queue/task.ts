@@ -3,7 +3,12 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { ServerContext } from '@/server/context';
 import type { Mailer } from '@/server/mail/mailer';
 
-export type TaskName = 'send_code' | 'send_pushes' | 'check_push_receipts' | 'delete_expired_data';
+export type TaskName =
+  | 'send_code'
+  | 'send_pushes'
+  | 'check_push_receipts'
+  | 'release_abandoned_jobs'
+  | 'delete_expired_data';
 
 export type TaskContext = Pick<ServerContext, 'settings' | 'database' | 'media'> & {
   readonly mailer: Mailer;

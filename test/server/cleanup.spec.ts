@@ -5,7 +5,12 @@ import { expect } from 'vitest';
 import { enqueueJob } from '@/server/queue/enqueue-job';
 import { buildSiteItem } from '@/test/support/push-items';
 import type { TestServer } from '@/test/support/server';
-import { getPushToken, registerPushToken, waitUntil } from '@/test/support/server-scenario';
+import {
+  getPushToken,
+  registerPushToken,
+  waitForMail,
+  waitUntil,
+} from '@/test/support/server-scenario';
 import { test } from '@/test/support/server-test';
 
 async function runCleanup(server: TestServer) {
@@ -45,4 +50,14 @@ test('only old staging files are deleted', async ({ server }) => {
   await utimes(paths[0], 0, 0);
   await runCleanup(server);
   expect(paths.map((filePath) => existsSync(filePath))).toEqual([false, true]);
+});
+
+test('a mail whose job a killed process left locked is sent', async ({ server, org }) => {
+  const payload = { email: org.admin.email, language: 'en' };
+  await enqueueJob(server.database, 'send_code', { key: 'killed', payload, delaySeconds: 3600 });
+  await server.queryRows(`update graphile_worker._private_jobs
+    set run_at = now(), locked_by = 'killed', locked_at = now() - interval '3 minutes'
+    where key = 'send_code:killed'`);
+  await enqueueJob(server.database, 'release_abandoned_jobs', { key: 'test' });
+  expect((await waitForMail(server, org.admin.email)).code).toBeDefined();
 });
