@@ -65,11 +65,13 @@ export async function importSites(
   const plan = await applySiteList(database, actor, list, options);
   const countSites = (outcome: ImportOutcome): number =>
     plan.sites.filter((site) => site.outcome === outcome).length;
+  const saved = shouldSave(plan, options);
+  const isRefused = !saved && !options.dryRun;
   return {
-    created: countSites('created'),
-    updated: countSites('updated'),
+    created: isRefused ? 0 : countSites('created'),
+    updated: isRefused ? 0 : countSites('updated'),
     unchanged: countSites('unchanged'),
-    saved: shouldSave(plan, options),
+    saved,
     ...layout,
     sites: plan.sites,
     problems: plan.problems,

@@ -9,6 +9,8 @@ import { lockOrg, writeRecords, type WriteContext } from '@/server/records/write
 export type BatchWriter = (batchWork: (context: WriteContext) => Promise<void>) => Promise<void>;
 type BatchedWork<Result> = (transaction: Transaction, writeBatch: BatchWriter) => Promise<Result>;
 
+const MAX_UNLOCKED_ATTEMPT_COUNT = 4;
+
 /** Another write of the org invalidated an attempt that ran without the org's lock. */
 export class ConcurrentWriteError extends Error {}
 
@@ -27,6 +29,15 @@ async function readClock(
     throw new Error(`No org has the id ${orgId}.`);
   }
   return clock;
+}
+
+/** A push that waits for one of this transaction's rows holds the org's lock, and stalls all others. */
+async function assertBlocksNoWrite(transaction: Transaction): Promise<void> {
+  const { rows } = await transaction.execute(sql`select pid from pg_locks
+    where not granted and locktype = 'transactionid' and pg_backend_pid() = any(pg_blocking_pids(pid))`);
+  if (rows[0]) {
+    throw new ConcurrentWriteError(`The batched write blocks the backend with pid ${rows[0].pid}.`);
+  }
 }
 
 /**
@@ -49,6 +60,7 @@ async function writeWithoutLock<Result>(
     await batchWork({ records: writer.records, now, createId: randomUUID });
     await writer.storeRemainingChanges();
     lastStamp += writer.storedChanges.length;
+    await assertBlocksNoWrite(transaction);
   });
   if (lastStamp === baseStamp) {
     return result;
@@ -69,8 +81,9 @@ async function writeWithoutLock<Result>(
 }
 
 /**
- * Commits many batches as one transaction while the org's other writes continue. If that fails, or
- * takes over `expectedDurationMs` in a busy org, `work` runs again under the org's lock.
+ * Commits many batches as one transaction while the org's other writes continue. An attempt that
+ * blocks one of them, or takes over `expectedDurationMs` in a busy org, is rolled back and `work`
+ * runs again, in the end under the org's lock.
  * `work` must lock the rows that a batch will update before it calls `writeBatch`, and must create
  * no notification.
  */
@@ -88,19 +101,20 @@ export async function writeInBatches<Result>(
     await transaction.execute(
       sql`select pg_advisory_xact_lock(hashtext('batched write'), hashtext(${orgId}))`,
     );
-    if (attemptCount === 1) {
-      return writeWithoutLock(transaction, orgId, expectedDurationMs, work);
+    if (attemptCount <= MAX_UNLOCKED_ATTEMPT_COUNT) {
+      return writeWithoutLock(transaction, orgId, expectedDurationMs * attemptCount, work);
     }
     await lockOrg(transaction, orgId);
     return work(transaction, (batchWork) => writeRecords(transaction, orgId, batchWork));
   }
 
-  try {
-    return await runTransaction(database, attemptWrite);
-  } catch (error) {
-    if (error instanceof ConcurrentWriteError) {
-      return runTransaction(database, attemptWrite);
+  for (;;) {
+    try {
+      return await runTransaction(database, attemptWrite);
+    } catch (error) {
+      if (!(error instanceof ConcurrentWriteError) || attemptCount > MAX_UNLOCKED_ATTEMPT_COUNT) {
+        throw error;
+      }
     }
-    throw error;
   }
 }

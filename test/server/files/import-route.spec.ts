@@ -87,7 +87,11 @@ describe('POST /imports/sites', () => {
     const reply = await postImport(coordinator, CSV_WITH_PROBLEM);
     expect(reply).toMatchObject({
       status: 200,
-      body: { saved: false, problems: [{ row: 4, message: 'Latitude and longitude are blank.' }] },
+      body: {
+        saved: false,
+        created: 0,
+        problems: [{ row: 4, message: 'Latitude and longitude are blank.' }],
+      },
     });
     expect(await pullSites()).toEqual([]);
   });

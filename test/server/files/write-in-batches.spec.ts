@@ -46,6 +46,14 @@ async function writeAroundSync(expectedDurationMs) {
   return { attemptCount, laterCodes: await pullSiteCodes(cursor) };
 }
 
+/** Resolves once a push of a site with `code` waits for a lock. */
+async function startBlockedPush(code) {
+  const result = org.coordinator.pushItem(buildSiteItem({ code }));
+  const query = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  await vi.waitUntil(async () => (await server.queryRows(query)).length > 0, 30_000);
+  return { result };
+}
+
 describe('writeInBatches', () => {
   it('lets a phone sync meanwhile, and still reaches that phone', async () => {
     expect(await writeAroundSync(ONE_HOUR_MS)).toEqual({
@@ -78,19 +86,30 @@ describe('writeInBatches', () => {
   });
 
   it('stores a code once when a push races it for that code', async () => {
-    const selectBlockedQueries = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-    let push;
+    let blocked;
     await writeInBatches(server.database, org.id, ONE_HOUR_MS, async (_, writeBatch) => {
       await writeSite(writeBatch, 'RACED');
-      if (!push) {
-        push = org.coordinator.pushItem(buildSiteItem({ code: 'RACED' }));
-        await vi.waitUntil(
-          async () => (await server.queryRows(selectBlockedQueries)).length > 0,
-          30_000,
-        );
-      }
+      blocked ??= await startBlockedPush('RACED');
     });
-    await push;
+    await blocked.result;
     expect(await pullSiteCodes()).toEqual(['RACED']);
+  });
+
+  it('lets a push that it blocks finish before its own last batch', async () => {
+    let blocked;
+    const result = await writeInBatches(
+      server.database,
+      org.id,
+      ONE_HOUR_MS,
+      async (_, writeBatch) => {
+        if (!blocked) {
+          await writeSite(writeBatch, 'RACED');
+          blocked = await startBlockedPush('RACED');
+        }
+        await writeSite(writeBatch, 'BATCH-2');
+        return blocked.result;
+      },
+    );
+    expect(result.status).toBe('ok');
   });
 });
