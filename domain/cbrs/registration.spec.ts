@@ -52,6 +52,11 @@ describe('buildRegistrationRequests', () => {
     ]);
   });
 
+  it('rounds a gain to the whole decibels of the protocol', () => {
+    const [request] = buildRequests({ values: { antennaGain: 16.5 } });
+    expect(request.installationParam.antennaGain).toBe(17);
+  });
+
   it('gives each sector its own antenna and serial', () => {
     const values = { antennaAzimuth: 10, antennaGain__2: 17, sectorSerialNumber__2: 'R-2' };
     expect(buildRequests({ values, survey: { repeatCounts: { antenna: 2 } } })).toMatchObject([

@@ -77,6 +77,12 @@ function findAntennaPosition({ candidate, survey }: RegistrationSource): Point |
   return surveyedPoint ?? (isAtCandidate ? submittedPoint : null);
 }
 
+/** The protocol takes whole degrees and decibels, where a datasheet may give 16.5 dBi. */
+function getInteger(sector: Sector, fieldKey: string): number | undefined {
+  const value = sector.getNumber(fieldKey);
+  return value === undefined ? undefined : Math.round(value);
+}
+
 function buildRequest(source: RegistrationSource, sector: Sector): RegistrationRequest {
   const position = findAntennaPosition(source);
   const vendor = sector.getText('radioMake');
@@ -98,12 +104,12 @@ function buildRequest(source: RegistrationSource, sector: Sector): RegistrationR
       heightType: sector.getText('heightType') ?? 'AGL',
       verticalAccuracy: sector.getNumber('verticalAccuracy'),
       indoorDeployment: sector.isIndoor,
-      antennaAzimuth: sector.getNumber('antennaAzimuth'),
-      antennaDowntilt: sector.getNumber('antennaDowntilt'),
-      antennaGain: sector.getNumber('antennaGain'),
-      antennaBeamwidth: sector.getNumber('antennaBeamwidth'),
+      antennaAzimuth: getInteger(sector, 'antennaAzimuth'),
+      antennaDowntilt: getInteger(sector, 'antennaDowntilt'),
+      antennaGain: getInteger(sector, 'antennaGain'),
+      antennaBeamwidth: getInteger(sector, 'antennaBeamwidth'),
       antennaModel: sector.getText('antennaModel'),
-      eirpCapability: sector.getNumber('eirpCapability'),
+      eirpCapability: getInteger(sector, 'eirpCapability'),
     },
   };
 }

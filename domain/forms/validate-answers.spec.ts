@@ -19,13 +19,17 @@ it.each([
   ['antennaHeight', 150.1, 'too_large'],
   ['antennaAzimuth', 360, 'too_large'],
   ['antennaDowntilt', -91, 'too_small'],
-  ['antennaGain', 16.5, 'not_integer'],
   ['antennaGain', '16', 'not_a_number'],
   ['cbsdSerialNumber', 'é'.repeat(33), 'too_many_bytes'],
   ['verdict', 'maybe', 'invalid_option'],
   ['mountPhoto', [], 'required'],
 ])('refuses %s = %j', (field, answer, code) => {
   expect(validateCbrs({ [field]: answer })).toMatchObject([{ field, code }]);
+});
+
+it('refuses a fraction in a count', () => {
+  const state = { values: { ...HMNO_ANSWERS, sparePorts: 1.5 }, repeatCounts: {} };
+  expect(validateAnswers(HMNO_TEMPLATE, state)).toMatchObject([{ code: 'not_integer' }]);
 });
 
 it('requires the antenna direction for Category B', () => {
