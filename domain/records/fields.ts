@@ -4,7 +4,7 @@ import { MAX_HEIGHT_M, MAX_IDENTIFIER_LENGTH, MAX_TEXT_LENGTH } from '@/domain/l
 /** PostgreSQL stores neither NUL nor an unpaired surrogate. */
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 const MAC_PATTERN = /^[0-9A-F]{2}(:[0-9A-F]{2}){5}$/i;
-const FOUR_DIGIT_YEAR = /^[1-8]\d{3}-/;
+const FOUR_DIGIT_YEAR = /^[1-9]\d{3}-/;
 /** The ending of an instant that is already in `Date.toISOString` form. */
 const UTC_MILLISECONDS = /\.\d{3}Z$/;
 
@@ -39,7 +39,9 @@ export const instantSchema = z.iso
   .regex(FOUR_DIGIT_YEAR)
   .transform((instant) =>
     UTC_MILLISECONDS.test(instant) ? instant : new Date(instant).toISOString(),
-  );
+  )
+  // An offset can carry the last day of 9999 into the year 10000.
+  .refine((instant) => FOUR_DIGIT_YEAR.test(instant));
 export const calendarDateSchema = z.iso.date().regex(FOUR_DIGIT_YEAR);
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

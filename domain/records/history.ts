@@ -4,7 +4,10 @@ import { baseRecordSchema, idSchema } from '@/domain/records/fields';
 
 export const HISTORY_ACTIONS = ['update', 'conflict'] as const;
 
-/** A change to a record. Its creation has no entry: the record holds that time and author. */
+/**
+ * A change to a record, made at `createdAt` and received by the server at `updatedAt`.
+ * A creation has no entry: the record holds that time and author.
+ */
 export const historySchema = baseRecordSchema.extend({
   entity: z.enum(ENTITY_NAMES),
   entityId: idSchema,

@@ -81,3 +81,15 @@ it('keeps one primary when two phones promote different alternates', async () =>
   await org.pushItems(org.surveyor, buildPromotion(secondId, 'B'));
   expect(listLabels()).toEqual(['B', 'A', 'Primary']);
 });
+
+it('keeps one primary when one group promotes two alternates', async () => {
+  const alternateIds = await addAlternates(2);
+  const items = alternateIds.map((id) => buildUpdateItem('candidate', id, { kind: 'primary' }));
+  await org.pushItems(org.surveyor, groupItems(items));
+  expect(org.listRecords('candidate').filter(({ kind }) => kind === 'primary')).toHaveLength(1);
+});
+
+it.each(['c', 'Alternate C'])('reads the label %j as its letter', async (label) => {
+  await org.pushItem(org.surveyor, buildCandidateItem(org.siteId, { label }));
+  expect(listLabels()).toEqual(['Primary', 'C']);
+});

@@ -20,7 +20,8 @@ async function listSiblings(candidate: Candidate, records: UnitOfWork): Promise<
 /** Stores `candidate` as an alternate, under its own letter if that is free. */
 async function putAlternate(candidate: Candidate, records: UnitOfWork): Promise<void> {
   const freeLabels = listFreeLabels(await listSiblings(candidate, records));
-  const label = freeLabels.includes(candidate.label) ? candidate.label : freeLabels[0];
+  const requestedLabel = candidate.label.toUpperCase().replace(/^ALTERNATE /, '');
+  const label = freeLabels.includes(requestedLabel) ? requestedLabel : freeLabels[0];
   if (label === undefined) {
     throw new RuleError('limit', [
       { code: 'too_many_alternates', params: { max: ALTERNATE_LABELS.length } },
@@ -36,10 +37,10 @@ async function finishPrimary(
   primary: Candidate,
 ): Promise<void> {
   const { current, item, records } = request;
-  const otherPrimary = (await listSiblings(primary, records)).find(
+  const otherPrimaries = (await listSiblings(primary, records)).filter(
     ({ kind }) => kind === 'primary',
   );
-  if (otherPrimary) {
+  for (const otherPrimary of otherPrimaries) {
     // A promotion made offline demotes the primary that its phone knew, which may be outdated.
     const isPromotion = Boolean(item.groupId) && current?.kind === 'alternate';
     assertValid(isPromotion, { code: 'one_primary', field: 'kind' });

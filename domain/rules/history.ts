@@ -31,6 +31,7 @@ export function recordHistory(
     Object.fromEntries(fields.map((field) => [field, record[field]]));
   context.records.putRecord('history', {
     ...createBaseFields(context, item.updatedAt),
+    updatedAt: context.now,
     entity: item.entity,
     entityId: item.entityId,
     action,

@@ -82,7 +82,7 @@ const submitRule: Rule<'job'> = {
     }
     return {
       ...next,
-      ...(await evaluateSubmission(request, next.siteId, next)),
+      ...(await evaluateSubmission(request, next, next)),
       failedVisitReason,
       submittedAt: request.item.updatedAt,
       submittedBy: request.actor.id,

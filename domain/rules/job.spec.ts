@@ -86,6 +86,12 @@ describe('status moves', () => {
     expect(org.getJob()).toMatchObject({ status: 'submitted', dueDate: '2027-04-01' });
   });
 
+  it('ignores an outdated review in a whole-record edit', async () => {
+    const payload = { ...org.getJob(), status: 'returned', dueDate: '2027-04-01' };
+    await org.updateJob(org.coordinator, payload);
+    expect(org.getJob()).toMatchObject({ status: 'in_progress', dueDate: '2027-04-01' });
+  });
+
   it('accepts a move sent as a whole record', async () => {
     await org.updateJob(org.surveyor, { ...org.getJob(), ...SUBMIT });
     expect(org.getJob().status).toBe('submitted');
@@ -148,6 +154,18 @@ describe('geofence', () => {
       insideGeofence: false,
       flags: ['site_moved'],
     });
+  });
+
+  it('requires a reason at a point from which the site moved before the job was created', async () => {
+    await org.pushItem(
+      org.coordinator,
+      buildUpdateItem('site', org.siteId, { plannedLat: POINT_400_M_AWAY.lat }),
+    );
+    const jobItem = buildJobItem(org.siteId, org.surveyor.id);
+    await org.pushItem(org.coordinator, jobItem);
+    const moves = [START, SUBMIT].map((move) => buildUpdateItem('job', jobItem.entityId, move));
+    const [, result] = await org.pushItems(org.surveyor, moves);
+    expect(result.problems).toMatchObject([{ code: 'override_reason_required' }]);
   });
 
   it('does not reuse the position of a returned submission', async () => {

@@ -1,6 +1,6 @@
 import type { Job } from '@/domain/records/job';
 import { isOfficeRole, type Actor } from '@/domain/records/user';
-import { selectJobMoveRule } from '@/domain/rules/job-move';
+import { canMoveJob, selectJobMoveRule } from '@/domain/rules/job-move';
 import { notifyUsers } from '@/domain/rules/notification';
 import { buildIdLookup, requireRecord } from '@/domain/rules/references';
 import type { Rule, WriteRequest } from '@/domain/rules/rule';
@@ -9,7 +9,7 @@ import type { Payload } from '@/domain/sync/protocol';
 import { changesAnyField } from '@/domain/sync/write';
 
 const DETAIL_FIELDS = ['siteId', 'type', 'assigneeId', 'dueDate', 'notes'] as const;
-const REVIEW_STATUSES: readonly unknown[] = ['approved', 'returned', 'cancelled'];
+const REVIEW_STATUSES = ['approved', 'returned', 'cancelled'] as const;
 
 async function assignJob(request: WriteRequest<'job'>, next: Job): Promise<Job> {
   const { current } = request;
@@ -33,7 +33,9 @@ const detailsRule: Rule<'job'> = {
       throw new RuleError('bad_transition', [{ code: 'bad_transition', field: 'status' }]);
     }
     // An outdated status in a whole record is ignored, but a review must not be dropped silently.
-    const isReview = requestedStatus !== next.status && REVIEW_STATUSES.includes(requestedStatus);
+    const isReview = REVIEW_STATUSES.some(
+      (status) => status === requestedStatus && canMoveJob(next.status, status),
+    );
     assertValid(!isReview, { code: 'move_with_edit', field: 'status' });
     await requireRecord(request, 'site', next.siteId, 'siteId');
     return next.assigneeId === current?.assigneeId ? next : assignJob(request, next);

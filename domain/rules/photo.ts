@@ -11,6 +11,7 @@ import type { Rule, RuleContext } from '@/domain/rules/rule';
 import { RuleError } from '@/domain/rules/rule-error';
 import { canRead } from '@/domain/sync/audience';
 import { clampInstant } from '@/domain/sync/clamp-instant';
+import { getPhotoParentEntity } from '@/domain/sync/photo-parent';
 
 /** The `remoteUrl` of a new photo. It may share a file only with a photo that the actor can read. */
 async function getInitialRemoteUrl(
@@ -53,7 +54,7 @@ export const photoRule: Rule<'photo'> = {
     takenAt: item.updatedAt,
   }),
   async apply(request, next) {
-    const parentEntity = PHOTO_PARENT_ENTITIES[next.parentType];
+    const parentEntity = await getPhotoParentEntity(next, request.records);
     const parent = await requireRecord(request, parentEntity, next.parentId, 'parentId');
     if ('authorId' in parent && parent.authorId !== request.actor.id) {
       throw new RuleError('forbidden', [{ code: 'forbidden', field: 'parentId' }]);

@@ -4,6 +4,7 @@ import {
   isValidOverrideReason,
 } from '@/domain/geo/geofence';
 import { toPoint, type Point } from '@/domain/geo/point';
+import type { Job } from '@/domain/records/job';
 import type { Org } from '@/domain/records/org';
 import type { Site } from '@/domain/records/site';
 import type { Submission } from '@/domain/records/submission';
@@ -12,13 +13,15 @@ import type { RuleContext } from '@/domain/rules/rule';
 import { assertValid } from '@/domain/rules/rule-error';
 import type { UnitOfWork } from '@/domain/sync/unit-of-work';
 
-/** `record` and each earlier version of it, rebuilt from its history. */
+/** `record` and each version that it has had since `job` was created, rebuilt from its history. */
 async function listVersions<Value extends Site | Org>(
   record: Value,
+  job: Job,
   records: UnitOfWork,
 ): Promise<Value[]> {
   const updates = (await records.listRecords('history', 'entityId', record.id))
     .filter(({ entity, action }) => action === 'update' && (entity === 'site' || entity === 'org'))
+    .filter(({ updatedAt }) => updatedAt >= job.createdAt)
     .sort((first, second) => second.createdAt.localeCompare(first.createdAt));
   const versions = [record];
   let version = record;
@@ -31,12 +34,11 @@ async function listVersions<Value extends Site | Org>(
 
 async function isInsideEarlierGeofence(
   position: Point,
-  site: Site,
-  org: Org,
+  { job, site, org }: { job: Job; site: Site; org: Org },
   records: UnitOfWork,
 ): Promise<boolean> {
-  const siteVersions = await listVersions(site, records);
-  const orgVersions = await listVersions(org, records);
+  const siteVersions = await listVersions(site, job, records);
+  const orgVersions = await listVersions(org, job, records);
   return siteVersions.some((siteVersion) =>
     orgVersions.some((orgVersion) => checkGeofence(position, siteVersion, orgVersion).isInside),
   );
@@ -44,22 +46,22 @@ async function isInsideEarlierGeofence(
 
 /**
  * Checks a submission against the site's geofence. Outside it a reason is required, unless the
- * position is inside a fence that the site had earlier: the crew's copy may predate the change.
+ * position is inside a fence that the job had earlier: the crew's copy may predate the change.
  */
 export async function evaluateSubmission(
   context: RuleContext,
-  siteId: string,
+  job: Job,
   submission: Submission,
 ): Promise<Pick<Submission, 'insideGeofence' | 'distanceM' | 'flags'>> {
   const position = toPoint(submission.lat, submission.lng);
   assertValid(position !== null, { code: 'position_required', field: 'lat' });
-  const site = await requireRecord(context, 'site', siteId, 'siteId');
+  const site = await requireRecord(context, 'site', job.siteId, 'siteId');
   const org = await requireRecord(context, 'org', site.orgId, 'orgId');
   const { isInside, distanceM } = checkGeofence(position, site, org);
   if (isInside) {
     return { insideGeofence: true, distanceM, flags: [] };
   }
-  const hasSiteMoved = await isInsideEarlierGeofence(position, site, org, context.records);
+  const hasSiteMoved = await isInsideEarlierGeofence(position, { job, site, org }, context.records);
   assertValid(hasSiteMoved || isValidOverrideReason(submission.overrideReason), {
     code: 'override_reason_required',
     field: 'overrideReason',

@@ -26,6 +26,11 @@ it('accepts an incomplete draft', async () => {
   expect(result.status).toBe('ok');
 });
 
+it('refuses a draft with half of a position', async () => {
+  const result = await org.pushItem(org.surveyor, org.buildSurveyItem({ lng: null }));
+  expect(result.problems).toEqual([{ code: 'incomplete_position', field: 'lat' }]);
+});
+
 it('refuses a submission with a required answer missing', async () => {
   const item = org.buildSurveyItem({
     status: 'submitted',

@@ -1,5 +1,6 @@
 import { validateAnswers } from '@/domain/forms/validate-answers';
 import { SUBMISSION_INPUT_FIELDS } from '@/domain/records/submission';
+import { assertCompletePosition } from '@/domain/rules/position';
 import { buildIdLookup, requireRecord } from '@/domain/rules/references';
 import type { Rule } from '@/domain/rules/rule';
 import { RuleError, assertNoProblems, assertValid } from '@/domain/rules/rule-error';
@@ -35,10 +36,11 @@ export const surveyResponseRule: Rule<'surveyResponse'> = {
     // An edit that is newer than the draft's deletion restores the draft.
     const survey = { ...next, siteId: job.siteId, deletedAt: null };
     if (survey.status === 'draft') {
+      assertCompletePosition(survey.lat, survey.lng, 'lat');
       return survey;
     }
     assertNoProblems(validateAnswers(template, survey));
-    const submission = await evaluateSubmission(request, job.siteId, survey);
+    const submission = await evaluateSubmission(request, job, survey);
     const hasPrimaryChanged = survey.candidateKind === 'primary' && candidate.kind !== 'primary';
     return {
       ...survey,

@@ -41,3 +41,7 @@ it.each([{ role: 'surveyor' }, { authorized: false }])(
     ]);
   },
 );
+
+it("accepts another user's unchanged whole record from an admin", async () => {
+  expect((await updateUser(org.admin, org.surveyor, org.surveyor)).status).toBe('ok');
+});

@@ -1,4 +1,4 @@
-import type { User } from '@/domain/records/user';
+import type { Actor, User } from '@/domain/records/user';
 import type { Rule } from '@/domain/rules/rule';
 import { assertValid } from '@/domain/rules/rule-error';
 import type { Payload } from '@/domain/sync/protocol';
@@ -29,8 +29,10 @@ const pushTokenRule: Rule<'user'> = {
   ignoresUpdatedAt: true,
 };
 
-export function selectUserRule(payload: Payload, current: User | null): Rule<'user'> {
+export function selectUserRule(payload: Payload, current: User | null, actor: Actor): Rule<'user'> {
+  // Another user's whole record carries the redacted `pushToken: null`.
+  const hasToken = actor.id === current?.id ? 'pushToken' in payload : Boolean(payload.pushToken);
   const isTokenWrite =
-    current !== null && 'pushToken' in payload && !changesAnyField(current, payload, ADMIN_FIELDS);
+    current !== null && hasToken && !changesAnyField(current, payload, ADMIN_FIELDS);
   return isTokenWrite ? pushTokenRule : accountRule;
 }

@@ -41,6 +41,12 @@ describe('malformed items', () => {
     expect(result.problems).toMatchObject([{ code: 'invalid_character', field: 'make' }]);
   });
 
+  it('gives a field that a create sets to null its default', async () => {
+    const item = buildAssetItem(siteId, { status: null });
+    await org.pushItem(org.surveyor, item);
+    expect(org.getRecord('asset', item.entityId).status).toBe('active');
+  });
+
   it('accepts emoji', async () => {
     const result = await org.pushItem(org.surveyor, buildAssetItem(siteId, { make: '📡' }));
     expect(result.status).toBe('ok');
@@ -104,11 +110,14 @@ describe('last write wins', () => {
     });
   });
 
-  it('clamps a timestamp from the future', async () => {
-    const item = buildUpdateItem('site', siteId, { name: 'Future' });
-    await org.pushItem(org.coordinator, { ...item, updatedAt: '2999-01-01T00:00:00Z' });
-    expect(org.getRecord('site', siteId).updatedAt < createTimestamp()).toBe(true);
-  });
+  it.each(['2999-01-01T00:00:00Z', '9999-12-31T23:59:59Z'])(
+    'clamps %s to now',
+    async (updatedAt) => {
+      const item = buildUpdateItem('site', siteId, { name: 'Future' });
+      await org.pushItem(org.coordinator, { ...item, updatedAt });
+      expect(org.getRecord('site', siteId).updatedAt < createTimestamp()).toBe(true);
+    },
+  );
 });
 
 describe('ownership', () => {

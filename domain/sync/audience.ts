@@ -1,7 +1,8 @@
 import { tagRecord, type EntityRecord, type TaggedRecord } from '@/domain/records/entities';
 import type { EntityName } from '@/domain/records/entity-name';
-import { PHOTO_PARENT_ENTITIES } from '@/domain/records/photo';
+import type { Photo } from '@/domain/records/photo';
 import { isOfficeRole, type Actor, type User } from '@/domain/records/user';
+import { getPhotoParentEntity } from '@/domain/sync/photo-parent';
 import type { UnitOfWork } from '@/domain/sync/unit-of-work';
 
 const OFFICE_PRINCIPAL = 'office';
@@ -23,6 +24,17 @@ async function getParentAudience(
   return parent ? getAudience(tagRecord(entity, parent), records) : [];
 }
 
+async function getPhotoAudience(photo: Photo, records: UnitOfWork): Promise<Audience> {
+  // A photo that was deleted from a draft stays private when the draft is submitted.
+  if (photo.deletedAt !== null) {
+    return [photo.authorId];
+  }
+  const parentEntity = await getPhotoParentEntity(photo, records);
+  const audience = await getParentAudience(parentEntity, photo.parentId, records);
+  // An author who has lost access to the job must still be able to upload the file.
+  return audience && [...new Set([...audience, photo.authorId])];
+}
+
 export async function getAudience(
   { entity, record }: TaggedRecord,
   records: UnitOfWork,
@@ -34,12 +46,8 @@ export async function getAudience(
       return record.status === 'draft' ? [record.authorId] : null;
     case 'notification':
       return [record.userId];
-    case 'photo': {
-      const parentEntity = PHOTO_PARENT_ENTITIES[record.parentType];
-      const audience = await getParentAudience(parentEntity, record.parentId, records);
-      // An author who has lost access to the job must still be able to upload the file.
-      return audience && [...new Set([...audience, record.authorId])];
-    }
+    case 'photo':
+      return getPhotoAudience(record, records);
     case 'history':
       return getParentAudience(record.entity, record.entityId, records);
     default:

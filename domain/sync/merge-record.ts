@@ -34,8 +34,10 @@ export function mergeRecord(
         ...rule.getDefaults?.(request),
       };
   for (const field of [...immutableFields, ...mutableFields]) {
-    if (item.payload[field] !== undefined) {
-      fields[field] = item.payload[field];
+    // In a create, null selects the field's default.
+    const value = current ? item.payload[field] : (item.payload[field] ?? undefined);
+    if (value !== undefined) {
+      fields[field] = value;
     }
   }
   if (!rule.ignoresUpdatedAt) {

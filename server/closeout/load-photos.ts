@@ -1,6 +1,7 @@
 import { stat } from 'node:fs/promises';
 import type { MissingPhoto } from '@/domain/downloads/protocol';
 import { listSectionInstances } from '@/domain/forms/layout';
+import { idSchema } from '@/domain/records/fields';
 import { FAILED_VISIT_FIELD_KEY, isActivePhoto, type Photo } from '@/domain/records/photo';
 import type { UnitOfWork } from '@/domain/sync/unit-of-work';
 import labels from '@/locales/en/labels.json';
@@ -43,7 +44,9 @@ function listPhotoFields({ survey, template }: CloseoutSurvey): PhotoField[] {
         return {
           answerKey,
           label: joinDetails([instanceName, field.label]),
-          photoIds: Array.isArray(answer) ? answer : [],
+          photoIds: Array.isArray(answer)
+            ? answer.flatMap((id) => idSchema.safeParse(id).data ?? [])
+            : [],
         };
       }),
   );
@@ -118,7 +121,7 @@ export async function loadPhotos(
     }
     const recordedIds = new Set(parentPhotos.map(({ id }) => id));
     for (const { label, photoIds } of fields) {
-      for (const id of photoIds.filter((photoId) => !recordedIds.has(photoId.toLowerCase()))) {
+      for (const id of photoIds.filter((photoId) => !recordedIds.has(photoId))) {
         missingPhotos.push({
           id,
           subject,

@@ -5,18 +5,28 @@ const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const MAX_MEGAPIXELS = 50;
 const THUMBNAIL_EDGE_PX = 400;
 const THUMBNAIL_QUALITY = 75;
+/** By default sharp also fails on warnings, which the intact files of some cameras raise. */
+const DECODER_OPTIONS = { failOn: 'error' } as const;
 
 function rejectFile(): never {
   throw new ApiError('invalid', 'file: The file is not a complete JPEG image.');
 }
 
-/** An upright JPEG without metadata. */
-export function createThumbnail(jpeg: Buffer): Promise<Buffer> {
-  return sharp(jpeg)
+/** An upright JPEG without metadata, from the bytes or the path of a JPEG. */
+export function scaleJpeg(
+  source: Buffer | string,
+  maxEdgePx: number,
+  quality: number,
+): Promise<Buffer> {
+  return sharp(source, DECODER_OPTIONS)
     .autoOrient()
-    .resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: THUMBNAIL_QUALITY })
+    .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality })
     .toBuffer();
+}
+
+export function createThumbnail(jpeg: Buffer): Promise<Buffer> {
+  return scaleJpeg(jpeg, THUMBNAIL_EDGE_PX, THUMBNAIL_QUALITY);
 }
 
 export async function assertValidJpeg(bytes: Buffer): Promise<void> {
@@ -24,7 +34,7 @@ export async function assertValidJpeg(bytes: Buffer): Promise<void> {
   if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
     rejectFile();
   }
-  const { width, height } = await sharp(bytes, { limitInputPixels: false })
+  const { width, height } = await sharp(bytes, { ...DECODER_OPTIONS, limitInputPixels: false })
     .metadata()
     .catch(rejectFile);
   if (width * height > MAX_MEGAPIXELS * 1_000_000) {

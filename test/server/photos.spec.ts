@@ -4,7 +4,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
 import { MAX_PHOTO_BYTES } from '@/domain/limits';
-import { buildItem } from '@/test/support/push-items';
+import { SITE_POINT, buildItem, buildUpdateItem } from '@/test/support/push-items';
 import { createNoiseJpeg, seedPhoto } from '@/test/support/server-scenario';
 import { test as serverTest } from '@/test/support/server-test';
 
@@ -98,6 +98,21 @@ describe('upload', () => {
     });
   });
 
+  test('takes a JPEG with stray bytes before a marker', async ({ org, upload }) => {
+    const offset = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
+    const bytes = Buffer.concat([jpeg.subarray(0, offset), Buffer.alloc(2), jpeg.subarray(offset)]);
+    expect((await org.surveyor.uploadPhoto(upload, bytes)).status).toBe(200);
+  });
+
+  test.for(['jobId', 'assetId'])(
+    'takes an install photo under the %s',
+    async (key, { org, site }) => {
+      const fields = await seedPhoto(org.surveyor, 'install', site[key]);
+      const { body } = await org.surveyor.uploadPhoto(fields, jpeg);
+      expect((await org.coordinator.get(body.remoteUrl)).status).toBe(200);
+    },
+  );
+
   test.for([
     ['an empty file', () => Buffer.alloc(0), 400, 'JPEG'],
     ['a PNG', () => sharp(jpeg).png().toBuffer(), 400, 'JPEG'],
@@ -135,5 +150,18 @@ describe('download', () => {
     );
     expect((await org.surveyor.get(body.remoteUrl)).status).toBe(200);
     expect((await org.admin.get(body.remoteUrl)).status).toBe(404);
+  });
+
+  test('a photo deleted from a draft stays private after submission', async ({ org, site }) => {
+    const draft = site.buildDraftItem(SITE_POINT);
+    await org.surveyor.seedItems([draft]);
+    const fields = await seedPhoto(org.surveyor, 'survey', draft.entityId);
+    const { body } = await org.surveyor.uploadPhoto(fields, jpeg);
+    await org.surveyor.seedItems([
+      buildItem('photo', 'delete', fields.photoId),
+      buildUpdateItem('surveyResponse', draft.entityId, { status: 'submitted' }),
+    ]);
+    expect((await org.admin.get(body.remoteUrl)).status).toBe(404);
+    expect(await org.admin.pullRecord('photo', fields.photoId)).toBeUndefined();
   });
 });

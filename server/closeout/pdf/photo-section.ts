@@ -11,6 +11,7 @@ import {
 } from '@/server/closeout/pdf/text';
 import { COLORS, CONTENT_WIDTH, PAGE, TEXT_STYLES } from '@/server/closeout/pdf/theme';
 import type { Report } from '@/server/closeout/report';
+import { scaleJpeg } from '@/server/photos/jpeg';
 
 const PHOTOS_PER_ROW = 2;
 const COLUMN_GAP = 16;
@@ -35,14 +36,6 @@ export function formatPhotoReference(
     return null;
   }
   return numbers.length === 1 ? `Photo ${numbers[0]}` : `Photos ${numbers[0]}–${numbers.at(-1)}`;
-}
-
-function createPrintImage({ filePath }: CloseoutPhoto): Promise<Buffer> {
-  return sharp(filePath)
-    .autoOrient()
-    .resize(IMAGE_EDGE_PX, IMAGE_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: IMAGE_QUALITY })
-    .toBuffer();
 }
 
 function buildCaption(photo: CloseoutPhoto, { formatInstant }: Report): Paragraph[] {
@@ -73,7 +66,8 @@ async function drawPhotoRow(
   // One image at a time, which leaves the thread pool to other requests.
   const cells: { image: Buffer; caption: Paragraph[] }[] = [];
   for (const photo of photos) {
-    cells.push({ image: await createPrintImage(photo), caption: buildCaption(photo, report) });
+    const image = await scaleJpeg(photo.filePath, IMAGE_EDGE_PX, IMAGE_QUALITY);
+    cells.push({ image, caption: buildCaption(photo, report) });
   }
   const height =
     FRAME_SIZE +
