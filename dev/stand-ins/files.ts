@@ -1,15 +1,25 @@
 import { createStore, delMany, get, getMany, keys, set } from 'idb-keyval';
 import { getDeviceState } from '@/dev/stand-ins/device-store';
-import type { FileService } from '@/services/device/files';
+import type { DownloadOptions, FileService } from '@/services/device/files';
 
 const blobStore = createStore('mastline-files', 'files');
 const objectUrlsByPath = new Map<string, string>();
 
-async function fetchBlob(url: string, headers?: Record<string, string>): Promise<Blob> {
-  const response = await fetch(url, { headers });
+async function fetchBlob(url: string, { headers, onProgress, signal }: DownloadOptions = {}): Promise<Blob> {
+  const response = await fetch(url, { headers, signal });
   if (!response.ok)
     throw new Error(`Unable to download a file: response has status ${response.status}`);
-  return response.blob();
+  if (!onProgress) return response.blob();
+
+  let byteCount = 0;
+  const counter = new TransformStream<Uint8Array, Uint8Array>({
+    transform(chunk, controller): void {
+      byteCount += chunk.length;
+      onProgress(byteCount);
+      controller.enqueue(chunk);
+    },
+  });
+  return new Response(response.body?.pipeThrough(counter), response).blob();
 }
 
 async function storeBlob(path: string, blob: Blob): Promise<void> {
@@ -24,9 +34,9 @@ async function listFilePaths(fileOrDirectory: string): Promise<string[]> {
 
 export const browserFiles: FileService = {
   importFile: async (sourceUri, path) => storeBlob(path, await fetchBlob(sourceUri)),
-  async downloadFile(url, path, headers) {
+  async downloadFile(url, path, options) {
     if (getDeviceState().isOffline) throw new TypeError('Network request failed');
-    const blob = await fetchBlob(url, headers);
+    const blob = await fetchBlob(url, options);
     await storeBlob(path, blob);
     return blob.size;
   },

@@ -44,8 +44,18 @@ describe('downloadFile', () => {
   it('sends the headers', async () => {
     const download = jest.spyOn(File, 'downloadFileAsync');
     const headers = { Authorization: 'Bearer token' };
-    await nativeFiles.downloadFile(URL, PATH, headers);
+    await nativeFiles.downloadFile(URL, PATH, { headers });
     expect(download).toHaveBeenCalledWith(URL, expect.anything(), { headers });
+  });
+
+  it('reports the bytes received', async () => {
+    jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file, options) => {
+      options.onProgress({ bytesWritten: 3, totalBytes: -1 });
+      file.write('12345');
+    });
+    const onProgress = jest.fn();
+    await nativeFiles.downloadFile(URL, PATH, { onProgress });
+    expect(onProgress).toHaveBeenCalledWith(3);
   });
 
   it('leaves no partial file when the connection drops', async () => {

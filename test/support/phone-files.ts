@@ -19,8 +19,9 @@ export function createNodeFileService(directory: string): FileService {
   }
   return {
     importFile: async (sourceUri, path) => fs.renameSync(sourceUri, preparePath(path)),
-    async downloadFile(url, path, headers) {
-      const content = Buffer.from(await (await fetch(url, { headers })).arrayBuffer());
+    async downloadFile(url, path, { headers, onProgress, signal } = {}) {
+      const content = Buffer.from(await (await fetch(url, { headers, signal })).arrayBuffer());
+      onProgress?.(content.length);
       fs.writeFileSync(preparePath(path), content);
       return content.length;
     },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/components/Card/LinkRow';
 import { useRowStyles } from '@/components/Card/row-styles';
@@ -8,6 +8,7 @@ import { Section } from '@/components/Card/Section';
 import { ValueRow } from '@/components/Card/ValueRow';
 import { DueDateMark } from '@/components/Job/DueDateMark';
 import { WrapRow } from '@/components/Layout/WrapRow';
+import { PackageSheet } from '@/components/screens/Review/PackageSheet';
 import { JobStatusPill } from '@/components/Status/JobStatusPill';
 import type { JobReview } from '@/domain/review/job-review';
 import { countPhotoArrival } from '@/domain/review/photo-arrival';
@@ -37,6 +38,7 @@ export function JobSummary({ review }: { readonly review: JobReview }): ReactEle
   const units = useUnits();
   const { cancelJob } = useReviewActions(review);
   const { arrivedCount, totalCount } = countPhotoArrival(review);
+  const [isPackageOpen, setIsPackageOpen] = useState(false);
 
   return (
     <Section title={t('labels:entity.job')}>
@@ -68,6 +70,9 @@ export function JobSummary({ review }: { readonly review: JobReview }): ReactEle
           label={t('messageCrew')}
           onPress={() => router.navigate(`/site/${job.siteId}?jobId=${job.id}&tab=messages`)}
         />
+        {job.submittedAt !== null && job.status !== 'approved' && (
+          <LinkRow icon="document-text-outline" label={t('package.title')} onPress={() => setIsPackageOpen(true)} />
+        )}
         {canMoveJob(job.status, 'cancelled') && (
           <LinkRow
             variant="destructive"
@@ -77,6 +82,7 @@ export function JobSummary({ review }: { readonly review: JobReview }): ReactEle
           />
         )}
       </RowGroup>
+      {isPackageOpen && <PackageSheet review={review} onClose={() => setIsPackageOpen(false)} />}
     </Section>
   );
 }

@@ -30,9 +30,9 @@ export const nativeFiles: FileService = {
   async importFile(sourceUri, path) {
     await storeFile(path, (temporary) => new File(sourceUri).move(temporary));
   },
-  async downloadFile(url, path, headers) {
+  async downloadFile(url, path, { headers, onProgress, signal } = {}) {
     const file = await storeFile(path, (temporary) =>
-      File.downloadFileAsync(url, temporary, { headers }),
+      File.downloadFileAsync(url, temporary, { headers, signal, onProgress: onProgress && (({ bytesWritten }) => onProgress(bytesWritten)) }),
     );
     return file.size;
   },

@@ -1,0 +1,1 @@
+export { FilteredJobsScreen as default } from '@/components/screens/Office/FilteredJobsScreen';

@@ -1,0 +1,1 @@
+export { OpenViolationsScreen as default } from '@/components/screens/Office/OpenViolationsScreen';

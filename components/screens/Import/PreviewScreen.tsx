@@ -1,0 +1,63 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/Layout/Screen';
+import { SidePanelLayout } from '@/components/Layout/SidePanelLayout';
+import { ListControls } from '@/components/List/ListControls';
+import { RowList } from '@/components/List/RowList';
+import { FilePanel } from '@/components/screens/Import/FilePanel';
+import { GroupCards, type PreviewGroup } from '@/components/screens/Import/GroupCards';
+import { PreviewFooter } from '@/components/screens/Import/PreviewFooter';
+import { ImportedSiteRow, ProblemRow } from '@/components/screens/Import/PreviewRows';
+import { WHOLE_FILE_ROW, isImportProblem, type ImportProblem } from '@/domain/imports/problems';
+import type { ImportedSite } from '@/domain/imports/protocol';
+import type { ImportResult, SiteImport } from '@/hooks/office/useSiteImport';
+import { useIsTablet } from '@/hooks/theme/useIsTablet';
+import { groupBy } from '@/utils/group-by';
+
+/** The first of these that has rows is shown at first. */
+const GROUPS_BY_URGENCY: readonly PreviewGroup[] = ['problems', 'updated', 'created'];
+
+type PreviewScreenProps = { readonly result: ImportResult; readonly siteImport: SiteImport };
+
+function getGroup(row: ImportProblem | ImportedSite): PreviewGroup {
+  return isImportProblem(row) ? 'problems' : row.outcome;
+}
+
+export function PreviewScreen(props: PreviewScreenProps): ReactElement {
+  const { request, response } = props.result;
+  const { t } = useTranslation('office');
+  const rowsByGroup = useMemo(() => {
+    const rowProblems = response.problems.filter(({ row }) => row !== WHOLE_FILE_ROW);
+    return groupBy([...rowProblems, ...response.sites], getGroup);
+  }, [response]);
+  const [group, setGroup] = useState(
+    GROUPS_BY_URGENCY.find((name) => rowsByGroup.has(name)) ?? 'unchanged',
+  );
+  const hasRows = rowsByGroup.size > 0;
+  const hasSidePanel = useIsTablet() && hasRows;
+
+  return (
+    <Screen
+      width={hasSidePanel ? 'wide' : 'regular'}
+      title={t('import.preview')}
+      subtitle={request.file.name}
+      footer={<PreviewFooter {...props} />}
+    >
+      <SidePanelLayout panel={hasSidePanel && <FilePanel {...props} />}>
+        <RowList
+          data={rowsByGroup.get(group) ?? []}
+          keyExtractor={(_, index) => `${group}/${index}`}
+          renderItem={({ item }) =>
+            isImportProblem(item) ? <ProblemRow problem={item} /> : <ImportedSiteRow site={item} />
+          }
+          ListHeaderComponent={
+            <ListControls>
+              {!hasSidePanel && <FilePanel {...props} />}
+              {hasRows && <GroupCards rowsByGroup={rowsByGroup} value={group} onChange={setGroup} />}
+            </ListControls>
+          }
+        />
+      </SidePanelLayout>
+    </Screen>
+  );
+}
