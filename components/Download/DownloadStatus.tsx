@@ -23,7 +23,9 @@ export function DownloadStatus({ download }: DownloadStatusProps): ReactElement 
     return (
       <ProgressCard
         label={byteCount === 0 ? t('download.preparing') : t('download.received', { size })}
-        fraction={estimatedByteCount ? Math.min(byteCount / estimatedByteCount, MAX_FRACTION) : null}
+        fraction={
+          estimatedByteCount ? Math.min(byteCount / estimatedByteCount, MAX_FRACTION) : null
+        }
         trailing={<Button variant="link" label={t('common:cancel')} onPress={cancelDownload} />}
       />
     );
@@ -38,5 +40,7 @@ export function DownloadStatus({ download }: DownloadStatusProps): ReactElement 
       />
     );
   }
-  return errorText ? <Banner tone="error" title={t('download.failed')} message={errorText} /> : null;
+  return errorText ? (
+    <Banner tone="error" title={t('download.failed')} message={errorText} />
+  ) : null;
 }

@@ -5,7 +5,10 @@ import type { DownloadOptions, FileService } from '@/services/device/files';
 const blobStore = createStore('mastline-files', 'files');
 const objectUrlsByPath = new Map<string, string>();
 
-async function fetchBlob(url: string, { headers, onProgress, signal }: DownloadOptions = {}): Promise<Blob> {
+async function fetchBlob(
+  url: string,
+  { headers, onProgress, signal }: DownloadOptions = {},
+): Promise<Blob> {
   const response = await fetch(url, { headers, signal });
   if (!response.ok)
     throw new Error(`Unable to download a file: response has status ${response.status}`);

@@ -25,10 +25,7 @@ export async function countJobsByStatus(db: Db): Promise<Partial<Record<JobStatu
   return Object.fromEntries(rows.map(({ status, jobCount }) => [status, jobCount]));
 }
 
-export async function countApprovalsByWeek(
-  db: Db,
-  weeks: readonly Week[],
-): Promise<WeekCount[]> {
+export async function countApprovalsByWeek(db: Db, weeks: readonly Week[]): Promise<WeekCount[]> {
   // Materialized, so that each job's JSON is parsed once and not once for each week.
   const rows = await db.values<[string, string, number]>(sql`
     with approval as materialized (

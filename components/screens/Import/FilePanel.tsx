@@ -60,7 +60,11 @@ export function FilePanel({ result, siteImport }: FilePanelProps): ReactElement 
       </ButtonRow>
       {points.length > 0 && <PointsMap points={points} />}
       {isChooserOpen && (
-        <Sheet isFullHeight title={t('import.columns.title')} onClose={() => setIsChooserOpen(false)}>
+        <Sheet
+          isFullHeight
+          title={t('import.columns.title')}
+          onClose={() => setIsChooserOpen(false)}
+        >
           <ColumnChooser
             columns={columns}
             initialMapping={mapping}

@@ -53,7 +53,9 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
           ListHeaderComponent={
             <ListControls>
               {!hasSidePanel && <FilePanel {...props} />}
-              {hasRows && <GroupCards rowsByGroup={rowsByGroup} value={group} onChange={setGroup} />}
+              {hasRows && (
+                <GroupCards rowsByGroup={rowsByGroup} value={group} onChange={setGroup} />
+              )}
             </ListControls>
           }
         />

@@ -25,7 +25,9 @@ export function SavedImportScreen({ response }: SavedImportScreenProps): ReactEl
   const goBack = useGoBack();
   const pulledRecordCount = useSyncStatus((status) => status.pulledRecordCount);
   const [isAssigning, setIsAssigning] = useState(false);
-  const { mutate: pullSites, data: outcome } = useMutation({ mutationFn: () => sync.requestSync() });
+  const { mutate: pullSites, data: outcome } = useMutation({
+    mutationFn: () => sync.requestSync(),
+  });
   useEffect(() => pullSites(), [pullSites]);
 
   if (isAssigning) {
@@ -59,7 +61,12 @@ export function SavedImportScreen({ response }: SavedImportScreenProps): ReactEl
       <EmptyState
         icon="checkmark-done-outline"
         title={t('import.saved.title', { count: changeCount })}
-        message={t('import.saved.counts', { created, updated, unchanged, skipped: problems.length })}
+        message={t('import.saved.counts', {
+          created,
+          updated,
+          unchanged,
+          skipped: problems.length,
+        })}
       />
     </ScrollScreen>
   );

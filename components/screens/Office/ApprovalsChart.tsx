@@ -27,7 +27,9 @@ function WeekColumns({ weeks }: { readonly weeks: readonly WeekCount[] }): React
   const styles = useStyles();
   const { formatCalendarDate } = useDateFormat();
   const maxCount = Math.max(1, ...weeks.map(({ jobCount }) => jobCount));
-  const labels = weeks.map(({ start }) => t('approvals.weekOf', { date: formatCalendarDate(start) }));
+  const labels = weeks.map(({ start }) =>
+    t('approvals.weekOf', { date: formatCalendarDate(start) }),
+  );
 
   return (
     <View style={styles.chart}>

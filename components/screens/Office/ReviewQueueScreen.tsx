@@ -22,7 +22,9 @@ export function ReviewQueueScreen(): ReactElement {
             renderItem={({ item, index }) => (
               <>
                 {(index === 0 || index === firstUnflaggedIndex) && (
-                  <ListHeading title={t(item.flagCount > 0 ? 'queue.flagged' : 'queue.unflagged')} />
+                  <ListHeading
+                    title={t(item.flagCount > 0 ? 'queue.flagged' : 'queue.unflagged')}
+                  />
                 )}
                 <ReviewQueueRow item={item} />
               </>

@@ -71,7 +71,11 @@ export function JobSummary({ review }: { readonly review: JobReview }): ReactEle
           onPress={() => router.navigate(`/site/${job.siteId}?jobId=${job.id}&tab=messages`)}
         />
         {job.submittedAt !== null && job.status !== 'approved' && (
-          <LinkRow icon="document-text-outline" label={t('package.title')} onPress={() => setIsPackageOpen(true)} />
+          <LinkRow
+            icon="document-text-outline"
+            label={t('package.title')}
+            onPress={() => setIsPackageOpen(true)}
+          />
         )}
         {canMoveJob(job.status, 'cancelled') && (
           <LinkRow

@@ -32,7 +32,11 @@ export const nativeFiles: FileService = {
   },
   async downloadFile(url, path, { headers, onProgress, signal } = {}) {
     const file = await storeFile(path, (temporary) =>
-      File.downloadFileAsync(url, temporary, { headers, signal, onProgress: onProgress && (({ bytesWritten }) => onProgress(bytesWritten)) }),
+      File.downloadFileAsync(url, temporary, {
+        headers,
+        signal,
+        onProgress: onProgress && (({ bytesWritten }) => onProgress(bytesWritten)),
+      }),
     );
     return file.size;
   },
