@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, inArray, isNull, lt, ne, or, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gte, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
 import { OPEN_JOB_STATUSES, type Job, type JobStatus, type JobType } from '@/domain/records/job';
 import { jobs, sites, surveyResponses, users } from '@/services/database/record-tables';
 import type { Db } from '@/services/database/local-database';
@@ -23,6 +23,8 @@ export type JobFilter = {
   readonly siteId?: string;
   /** Only jobs that are overdue on this calendar date. */
   readonly overdueOn?: string | null;
+  /** Instants. `start` is inclusive and `end` is exclusive. */
+  readonly reviewedBetween?: { readonly start: string; readonly end: string };
   /** Searches the site's name and code, and the assignee's name. */
   readonly search?: string;
 };
@@ -41,8 +43,10 @@ function buildCondition({
   assigneeId,
   siteId,
   overdueOn,
+  reviewedBetween,
   search,
 }: JobFilter): SQL | undefined {
+  const reviewedAt = sql`${jobs.data} ->> 'reviewedAt'`;
   return and(
     statuses && inArray(jobs.status, statuses),
     type ? eq(jobs.type, type) : undefined,
@@ -51,6 +55,7 @@ function buildCondition({
     overdueOn
       ? and(inArray(jobs.status, OPEN_JOB_STATUSES), lt(jobs.dueDate, overdueOn))
       : undefined,
+    reviewedBetween && and(gte(reviewedAt, reviewedBetween.start), lt(reviewedAt, reviewedBetween.end)),
     matchesSearch([sites.name, sites.code, users.name], search),
   );
 }
@@ -90,6 +95,17 @@ export async function listJobs(db: Db, filter: JobFilter, limit: number): Promis
     }
   }
   return items;
+}
+
+/** Every match, unsorted. */
+export async function listJobIds(db: Db, filter: JobFilter): Promise<string[]> {
+  const rows = await db
+    .select({ id: jobs.id })
+    .from(jobs)
+    .leftJoin(sites, eq(sites.id, jobs.siteId))
+    .leftJoin(users, eq(users.id, jobs.assigneeId))
+    .where(buildCondition(filter));
+  return rows.map(({ id }) => id);
 }
 
 export async function countJobs(db: Db, filter: Omit<JobFilter, 'search'>): Promise<number> {

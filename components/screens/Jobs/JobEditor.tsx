@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button/Button';
@@ -12,6 +11,7 @@ import { JobTypeField } from '@/components/Job/JobTypeField';
 import { ScrollScreen } from '@/components/Layout/ScrollScreen';
 import { AssigneeField } from '@/components/Picker/AssigneeField';
 import { SiteField } from '@/components/Picker/SiteField';
+import { getDefaultDueDate } from '@/domain/jobs/due-date';
 import { jobSchema, type Job } from '@/domain/records/job';
 import { buildCreate, buildUpdate } from '@/domain/sync/write';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
@@ -20,9 +20,6 @@ import { useRecord } from '@/hooks/useRecord';
 import { useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
 import { showSuccessToast } from '@/store/toasts';
-import { toCalendarDate } from '@/utils/to-calendar-date';
-
-const DEFAULT_DAYS_UNTIL_DUE = 7;
 
 const jobFormSchema = jobSchema.pick({
   siteId: true,
@@ -47,7 +44,7 @@ export function JobEditor({ job, initialSiteId }: JobEditorProps): ReactElement 
       siteId: job?.siteId ?? initialSiteId,
       type: job?.type ?? null,
       assigneeId: job?.assigneeId ?? null,
-      dueDate: job?.dueDate ?? toCalendarDate(addDays(store.getNow(), DEFAULT_DAYS_UNTIL_DUE)),
+      dueDate: job?.dueDate ?? getDefaultDueDate(store.getNow()),
       notes: job?.notes ?? '',
     },
   });
