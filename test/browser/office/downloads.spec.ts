@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
-import { expect, test } from '@/test/browser/support/fixtures';
+import { expect, type Page } from '@playwright/test';
+import { test } from '@/test/browser/support/fixtures';
 import { getRow, seedJob } from '@/test/browser/support/jobs';
 import { downloadFile, openOfficeTool, seedApprovedSurvey } from '@/test/browser/support/office';
 import { chooseOption, getButton, getText, setDevice } from '@/test/browser/support/phone';

@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
-import { expect, test } from '@/test/browser/support/fixtures';
+import { expect, type Page } from '@playwright/test';
+import { test } from '@/test/browser/support/fixtures';
 import { pickFromSheet, seedJob } from '@/test/browser/support/jobs';
 import { chooseImportFile, openOfficeTool } from '@/test/browser/support/office';
 import { getButton, getText } from '@/test/browser/support/phone';

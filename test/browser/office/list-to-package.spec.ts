@@ -1,6 +1,7 @@
+import { expect } from '@playwright/test';
 import ExcelJS from 'exceljs';
 import { unzipSync } from 'fflate';
-import { expect, test } from '@/test/browser/support/fixtures';
+import { test } from '@/test/browser/support/fixtures';
 import { pickFromSheet } from '@/test/browser/support/jobs';
 import {
   chooseImportFile,

@@ -1,4 +1,5 @@
-import { expect, test } from '@/test/browser/support/fixtures';
+import { expect } from '@playwright/test';
+import { test } from '@/test/browser/support/fixtures';
 import { seedJob } from '@/test/browser/support/jobs';
 import { seedApprovedSurvey, seedSubmittedSurvey } from '@/test/browser/support/office';
 import { getButton, getText } from '@/test/browser/support/phone';

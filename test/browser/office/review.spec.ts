@@ -1,4 +1,5 @@
-import { expect, test } from '@/test/browser/support/fixtures';
+import { expect } from '@playwright/test';
+import { test } from '@/test/browser/support/fixtures';
 import { getRow, openJob, seedJob } from '@/test/browser/support/jobs';
 import { openOfficeTool, seedSubmittedSurvey } from '@/test/browser/support/office';
 import { getButton, getField, getText, openTab } from '@/test/browser/support/phone';
