@@ -6,6 +6,7 @@ import { SwitchRow } from '@/components/Card/SwitchRow';
 import { Banner } from '@/components/Status/Banner';
 import { swapCoordinateColumns } from '@/domain/imports/position-columns';
 import { UNUSUAL_POSITION_CODES, WHOLE_FILE_ROW } from '@/domain/imports/problems';
+import { useImportProblemText } from '@/hooks/office/useImportProblemText';
 import type { ImportResult, SiteImport } from '@/hooks/office/useSiteImport';
 
 type FileProblemsProps = {
@@ -16,7 +17,8 @@ type FileProblemsProps = {
 /** The problems of the whole file, and the remedies that take one tap. */
 export function FileProblems({ result, onPreview }: FileProblemsProps): ReactElement {
   const { request, response } = result;
-  const { t } = useTranslation(['office', 'importProblems']);
+  const { t } = useTranslation('office');
+  const describeProblem = useImportProblemText();
   const fileProblems = response.problems.filter(({ row }) => row === WHOLE_FILE_ROW);
   const hasUnusualPositions =
     request.acceptUnusualPositions ||
@@ -24,9 +26,9 @@ export function FileProblems({ result, onPreview }: FileProblemsProps): ReactEle
 
   return (
     <>
-      {fileProblems.map(({ code, params }, index) => (
-        <Banner key={index} tone="error" title={t(`importProblems:${code}`, { ...params })}>
-          {(code === 'columns_swapped' || code === 'columns_look_swapped') && (
+      {fileProblems.map((problem, index) => (
+        <Banner key={index} tone="error" title={describeProblem(problem)}>
+          {(problem.code === 'columns_swapped' || problem.code === 'columns_look_swapped') && (
             <Button
               variant="accent"
               icon="swap-horizontal"

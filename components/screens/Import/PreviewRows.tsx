@@ -8,10 +8,12 @@ import { formatPoint, getDistanceM, getPlannedPoint } from '@/domain/geo/point';
 import type { ImportProblem } from '@/domain/imports/problems';
 import type { ImportedSite } from '@/domain/imports/protocol';
 import { formatDistance } from '@/domain/units/length';
+import { useImportProblemText } from '@/hooks/office/useImportProblemText';
 import { useUnits } from '@/hooks/useUnits';
 
 export function ProblemRow({ problem }: { readonly problem: ImportProblem }): ReactElement {
-  const { t } = useTranslation(['office', 'importProblems']);
+  const { t } = useTranslation('office');
+  const describeProblem = useImportProblemText();
   const rowStyles = useRowStyles();
   return (
     <View accessible style={rowStyles.row}>
@@ -19,7 +21,7 @@ export function ProblemRow({ problem }: { readonly problem: ImportProblem }): Re
       <View style={rowStyles.body}>
         <AppText variant="bodyStrong">{t('import.row', { row: problem.row })}</AppText>
         <AppText color="secondary">
-          {t(`importProblems:${problem.code}`, { ...problem.params })}
+          {describeProblem(problem)}
         </AppText>
       </View>
     </View>
