@@ -8,5 +8,7 @@ it('reassigns only the open jobs of other people', () => {
     { id: 'submitted', status: 'submitted', assigneeId: 'ana' },
     { id: 'own', status: 'assigned', assigneeId: 'ben' },
   ] as Job[];
-  expect(buildReassignments(jobs, 'ben')).toMatchObject([{ entityId: 'open', payload: { assigneeId: 'ben' } }]);
+  expect(buildReassignments(jobs, 'ben')).toMatchObject([
+    { entityId: 'open', payload: { assigneeId: 'ben' } },
+  ]);
 });

@@ -30,6 +30,8 @@ describe('listAnswers', () => {
   ])('compares a %s photo by its file', (_, fileId, expectedKeys) => {
     const photos = [buildReviewPhoto({ parentId: 'returned' }), buildReviewPhoto({ fileId })];
     const answers = listAnswers({ ...buildReviewedSurvey(), returnedSurvey }, photos);
-    expect(answers.filter(({ change }) => change).map(({ answerKey }) => answerKey)).toEqual(expectedKeys);
+    expect(answers.filter(({ change }) => change).map(({ answerKey }) => answerKey)).toEqual(
+      expectedKeys,
+    );
   });
 });

@@ -6,8 +6,20 @@ import { buildJobReview, buildReviewPhoto, buildReviewedSurvey } from '@/test/su
 import { POINT_400_M_AWAY } from '@/test/support/push-items';
 import { HMNO_ANSWERS } from '@/test/support/survey-answers';
 
-const OUTSIDE = { ...POINT_400_M_AWAY, insideGeofence: false, distanceM: 400, overrideReason: 'Road closed' };
-const ASSET = { make: 'Kestrel', model: 'SC', serial: '42', status: 'active', mountHeightM: null, deviceHeightM: null };
+const OUTSIDE = {
+  ...POINT_400_M_AWAY,
+  insideGeofence: false,
+  distanceM: 400,
+  overrideReason: 'Road closed',
+};
+const ASSET = {
+  make: 'Kestrel',
+  model: 'SC',
+  serial: '42',
+  status: 'active',
+  mountHeightM: null,
+  deviceHeightM: null,
+};
 
 const checkReview = (records = {}) => listFindings(buildJobReview(records));
 const checkSurvey = (options) => checkReview({ surveys: [buildReviewedSurvey(options)] });
@@ -18,7 +30,9 @@ it('finds nothing in a clean job', () => {
 });
 
 it('reports a failed visit with its reason', () => {
-  expect(checkReview({ job: { failedVisitReason: 'Locked gate' } })).toEqual([{ kind: 'failed_visit', reason: 'Locked gate' }]);
+  expect(checkReview({ job: { failedVisitReason: 'Locked gate' } })).toEqual([
+    { kind: 'failed_visit', reason: 'Locked gate' },
+  ]);
 });
 
 describe('positions', () => {
@@ -30,7 +44,9 @@ describe('positions', () => {
   });
 
   it('reports a survey outside the geofence when the job is inside it', () => {
-    expect(checkSurvey({ survey: OUTSIDE })).toMatchObject([{ kind: 'outside_geofence', candidate: { id: 'primary' } }]);
+    expect(checkSurvey({ survey: OUTSIDE })).toMatchObject([
+      { kind: 'outside_geofence', candidate: { id: 'primary' } },
+    ]);
   });
 
   it.each([
@@ -57,7 +73,9 @@ describe('photos', () => {
   });
 
   it('reports the distance of a photo outside the geofence', () => {
-    expect(checkPhoto(POINT_400_M_AWAY)).toMatchObject([{ kind: 'distant_photos', maxDistanceM: expect.closeTo(400) }]);
+    expect(checkPhoto(POINT_400_M_AWAY)).toMatchObject([
+      { kind: 'distant_photos', maxDistanceM: expect.closeTo(400) },
+    ]);
   });
 
   it.each([
@@ -72,18 +90,27 @@ describe('photos', () => {
 
 describe('answers', () => {
   it('reports a CBRS category warning', () => {
-    expect(checkSurvey({ answers: { antennaHeight: 9 } })).toMatchObject([{ warning: { code: 'category_a_height' } }]);
+    expect(checkSurvey({ answers: { antennaHeight: 9 } })).toMatchObject([
+      { warning: { code: 'category_a_height' } },
+    ]);
   });
 
   it('reports a clearance shortfall', () => {
     const answers = { ...HMNO_ANSWERS, midSpanHeight: 4 };
     const findings = checkSurvey({ template: HMNO_TEMPLATE, answers });
-    expect(findings.filter(({ kind }) => kind === 'shortfall')).toMatchObject([{ shortfall: { key: 'road' } }]);
+    expect(findings.filter(({ kind }) => kind === 'shortfall')).toMatchObject([
+      { shortfall: { key: 'road' } },
+    ]);
   });
 
   it('names the values outside their plausible range', () => {
-    const template = { sections: [], fields: [{ key: 'cost', label: 'Cost', kind: 'number', warnMax: 5 }] };
-    expect(checkSurvey({ template, answers: { cost: 6 } })).toMatchObject([{ kind: 'unusual_answers', names: ['Cost'] }]);
+    const template = {
+      sections: [],
+      fields: [{ key: 'cost', label: 'Cost', kind: 'number', warnMax: 5 }],
+    };
+    expect(checkSurvey({ template, answers: { cost: 6 } })).toMatchObject([
+      { kind: 'unusual_answers', names: ['Cost'] },
+    ]);
   });
 
   it('counts typed against measured heights', () => {
@@ -107,6 +134,8 @@ describe('assets', () => {
 
   it('reports a weak signal in a Wi-Fi install', () => {
     const assetWorks = [{ asset: ASSET, wifiDetail: { signalDbm: -80 }, actions: ['added'] }];
-    expect(checkReview({ job: { type: 'wifi_install' }, assetWorks })).toMatchObject([{ kind: 'weak_signal' }]);
+    expect(checkReview({ job: { type: 'wifi_install' }, assetWorks })).toMatchObject([
+      { kind: 'weak_signal' },
+    ]);
   });
 });

@@ -10,5 +10,8 @@ it.each([
   ['has no record yet', [], 0, 1],
   ['was voided', [buildReviewPhoto({ remoteUrl: null, voidReason: 'Blurred' })], 0, 0],
 ])('counts a submitted photo that %s', (_, photos, arrivedCount, totalCount) => {
-  expect(countPhotoArrival(buildJobReview({ surveys, photos }))).toEqual({ arrivedCount, totalCount });
+  expect(countPhotoArrival(buildJobReview({ surveys, photos }))).toEqual({
+    arrivedCount,
+    totalCount,
+  });
 });

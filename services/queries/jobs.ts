@@ -1,4 +1,18 @@
-import { and, asc, count, desc, eq, gte, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  count,
+  desc,
+  eq,
+  gte,
+  inArray,
+  isNull,
+  lt,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { OPEN_JOB_STATUSES, type Job, type JobStatus, type JobType } from '@/domain/records/job';
 import { jobs, sites, surveyResponses, users } from '@/services/database/record-tables';
 import type { Db } from '@/services/database/local-database';
@@ -55,7 +69,8 @@ function buildCondition({
     overdueOn
       ? and(inArray(jobs.status, OPEN_JOB_STATUSES), lt(jobs.dueDate, overdueOn))
       : undefined,
-    reviewedBetween && and(gte(reviewedAt, reviewedBetween.start), lt(reviewedAt, reviewedBetween.end)),
+    reviewedBetween &&
+      and(gte(reviewedAt, reviewedBetween.start), lt(reviewedAt, reviewedBetween.end)),
     matchesSearch([sites.name, sites.code, users.name], search),
   );
 }

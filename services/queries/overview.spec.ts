@@ -1,6 +1,10 @@
 import { expect, it } from 'vitest';
 import { putRecords } from '@/services/database/records';
-import { countApprovalsByWeek, countOpenViolations, listAssigneeLoads } from '@/services/queries/overview';
+import {
+  countApprovalsByWeek,
+  countOpenViolations,
+  listAssigneeLoads,
+} from '@/services/queries/overview';
 import { createFakeOrg } from '@/test/fake/fake-org';
 
 /** The fake org's database, which has one assigned job due on 2027-03-01, with `records` added. */
@@ -29,11 +33,16 @@ it("counts a person's open jobs, and those due before today", async () => {
     { status: 'returned', dueDate: '2027-02-28' },
     { status: 'submitted', dueDate: '2027-02-28' },
   ]);
-  expect(await listAssigneeLoads(db, '2027-03-01')).toMatchObject([{ openCount: 2, overdueCount: 1 }]);
+  expect(await listAssigneeLoads(db, '2027-03-01')).toMatchObject([
+    { openCount: 2, overdueCount: 1 },
+  ]);
 });
 
 it('does not count a voided violation', async () => {
   const violation = { category: 'grounding', severity: 'high' };
-  const db = await createDatabase('violation', [violation, { ...violation, voidReason: 'Mistake' }]);
+  const db = await createDatabase('violation', [
+    violation,
+    { ...violation, voidReason: 'Mistake' },
+  ]);
   expect(await countOpenViolations(db)).toEqual({ high: 1 });
 });

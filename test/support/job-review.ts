@@ -7,8 +7,19 @@ import { CBRS_ANSWERS } from '@/test/support/survey-answers';
 const SUBMISSION = submissionSchema.parse({ ...SITE_POINT, insideGeofence: true, distanceM: 0 });
 
 /** With no options, it has no findings. */
-export function buildReviewedSurvey({ answers = {}, survey = {}, candidate = {}, template = CBRS_TEMPLATE } = {}) {
-  const values = { ...CBRS_ANSWERS, antennaHeight: 5, overviewPhoto: [], mountPhoto: [], ...answers };
+export function buildReviewedSurvey({
+  answers = {},
+  survey = {},
+  candidate = {},
+  template = CBRS_TEMPLATE,
+} = {}) {
+  const values = {
+    ...CBRS_ANSWERS,
+    antennaHeight: 5,
+    overviewPhoto: [],
+    mountPhoto: [],
+    ...answers,
+  };
   const heightMethods = { antennaHeight: 'ar' };
   return {
     template,

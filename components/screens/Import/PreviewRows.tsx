@@ -20,9 +20,7 @@ export function ProblemRow({ problem }: { readonly problem: ImportProblem }): Re
       <Icon name="alert-circle" color="error" />
       <View style={rowStyles.body}>
         <AppText variant="bodyStrong">{t('import.row', { row: problem.row })}</AppText>
-        <AppText color="secondary">
-          {describeProblem(problem)}
-        </AppText>
+        <AppText color="secondary">{describeProblem(problem)}</AppText>
       </View>
     </View>
   );

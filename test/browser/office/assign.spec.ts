@@ -15,7 +15,9 @@ test('a site with an open job of the same type is skipped', async ({ org, openPh
   await expect(getText(page, '1 site already has an open job of this type')).toBeVisible();
   await getButton(page, 'Assign 1 job').click();
 
-  await expect.poll(async () => (await org.installer.pullAll()).changes.job).toMatchObject([{ siteId }]);
+  await expect
+    .poll(async () => (await org.installer.pullAll()).changes.job)
+    .toMatchObject([{ siteId }]);
 });
 
 test('only the checked jobs are reassigned', async ({ org, openPhone }) => {

@@ -37,7 +37,9 @@ test('complete registration data is shared as a file', async ({ org, openPhone }
   await openPackageSheet(page);
 
   const { content } = await downloadFile(page, 'CBRS registration data');
-  expect(JSON.parse(String(content)).registrationRequest).toMatchObject([{ userId: 'harbor', ...radio }]);
+  expect(JSON.parse(String(content)).registrationRequest).toMatchObject([
+    { userId: 'harbor', ...radio },
+  ]);
 });
 
 test('an export is shared in the chosen format', async ({ org, openPhone }) => {

@@ -45,7 +45,9 @@ test('one tap corrects swapped columns', async ({ org, openPhone }) => {
   await getButton(page, 'Swap latitude and longitude').click();
   await getButton(page, 'Import 1 site').click();
 
-  await expect.poll(() => pullSites(org)).toMatchObject([{ plannedLat: 39.75, plannedLng: -104.99 }]);
+  await expect
+    .poll(() => pullSites(org))
+    .toMatchObject([{ plannedLat: 39.75, plannedLng: -104.99 }]);
 });
 
 test('an unusual position can be accepted', async ({ org, openPhone }) => {

@@ -18,7 +18,11 @@ async function buildUntidyWorkbook(siteCount: number) {
   const workbook = new ExcelJS.Workbook();
   workbook.addWorksheet('Read me').addRow(['Issued by RF planning']);
   const sheet = workbook.addWorksheet('Phase 2');
-  sheet.addRows([['Denver build plan'], [], ['Sector', 'Site ID ', 'SITE NAME', 'Long (deg)', 'Lat (deg)']]);
+  sheet.addRows([
+    ['Denver build plan'],
+    [],
+    ['Sector', 'Site ID ', 'SITE NAME', 'Long (deg)', 'Lat (deg)'],
+  ]);
   for (let index = 0; index < siteCount; index += 1) {
     const code = String(index + 1).padStart(5, '0');
     const name = ` ${index < 20 ? 'Peña' : 'Colfax'} pole ${index + 1} `;
@@ -31,7 +35,11 @@ async function buildUntidyWorkbook(siteCount: number) {
   return Buffer.from(await workbook.xlsx.writeBuffer());
 }
 
-test("the office imports 400 sites, assigns 20 and downloads an approved job's package", async ({ org, openPhone, server }) => {
+test("the office imports 400 sites, assigns 20 and downloads an approved job's package", async ({
+  org,
+  openPhone,
+  server,
+}) => {
   const pushToken = `ExponentPushToken[${org.installer.id}]`;
   await org.installer.seedItems([buildUpdateItem('user', org.installer.id, { pushToken })]);
   await seedSubmittedSurvey(org, { site: { code: 'DEN-7' } });

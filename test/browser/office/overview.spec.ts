@@ -7,7 +7,11 @@ import { buildViolationItem } from '@/test/support/push-items';
 
 test('each figure of the overview opens its list', async ({ org, openPhone }) => {
   await seedJob(org, { dueDate: '2020-01-01' }, { name: 'Blake mast' });
-  await seedJob(org, { dueDate: '2999-01-01', assigneeId: org.installer.id }, { name: 'Colfax mast' });
+  await seedJob(
+    org,
+    { dueDate: '2999-01-01', assigneeId: org.installer.id },
+    { name: 'Colfax mast' },
+  );
   await seedSubmittedSurvey(org, { site: { name: 'Downing mast' } });
   const { siteId } = await seedApprovedSurvey(org, { site: { name: 'Evans mast' } });
   await org.surveyor.seedItems([buildViolationItem(siteId, { severity: 'medium' })]);

@@ -47,7 +47,9 @@ test('approving asks first while photos are missing', async ({ org, openPhone })
   await getButton(page, 'Approve').click();
   await getButton(page, 'Approve anyway').click();
 
-  await expect.poll(() => org.surveyor.pullRecord('job', jobId)).toMatchObject({ status: 'approved' });
+  await expect
+    .poll(() => org.surveyor.pullRecord('job', jobId))
+    .toMatchObject({ status: 'approved' });
 });
 
 test('a returned job reaches the crew with its note', async ({ org, openPhone }) => {
@@ -69,7 +71,9 @@ test('a job that has not started can be cancelled', async ({ org, openPhone }) =
   await getButton(page, 'Cancel this job').click();
   await getButton(page, 'Cancel job').click();
 
-  await expect.poll(() => org.surveyor.pullRecord('job', jobId)).toMatchObject({ status: 'cancelled' });
+  await expect
+    .poll(() => org.surveyor.pullRecord('job', jobId))
+    .toMatchObject({ status: 'cancelled' });
 });
 
 test('a second review shows what changed since the return', async ({ org, openPhone }) => {
@@ -89,7 +93,10 @@ test('a second review shows what changed since the return', async ({ org, openPh
   await expect(getText(page, '16 dBi → 12 dBi')).toBeVisible();
 });
 
-test('a review compares the candidates and shows the answers of each', async ({ org, openPhone }) => {
+test('a review compares the candidates and shows the answers of each', async ({
+  org,
+  openPhone,
+}) => {
   const { siteId, survey } = await seedSubmittedSurvey(org);
   const alternate = buildCandidateItem(siteId);
   const fields = { candidateId: alternate.entityId, values: { ...survey.values, antennaGain: 12 } };
@@ -107,7 +114,10 @@ test('a review compares the candidates and shows the answers of each', async ({ 
 
 test('the queue starts with flagged work and leads to the next job', async ({ org, openPhone }) => {
   await seedSubmittedSurvey(org, { site: { name: 'Older and clean' } });
-  await seedSubmittedSurvey(org, { site: { name: 'Newer but flagged' }, photo: { source: 'gallery' } });
+  await seedSubmittedSurvey(org, {
+    site: { name: 'Newer but flagged' },
+    photo: { source: 'gallery' },
+  });
   const page = await openPhone(org.coordinator);
   await openOfficeTool(page, 'Start reviewing');
   await expect(page.getByRole('heading', { name: 'Newer but flagged' })).toBeVisible();
