@@ -51,15 +51,23 @@ export const serverCopies = sqliteTable(
 
 export type UploadState = 'pending' | 'uploaded' | 'failed';
 
+/** Why sending the same file again cannot succeed. */
+export type UploadProblem = 'missing' | 'invalid' | 'too_large' | 'forbidden';
+
 /** The photo files that were captured on this phone. */
 export const uploads = sqliteTable(
   'upload',
   {
     fileId: text().primaryKey(),
     state: text().$type<UploadState>().notNull().default('pending'),
+    /** Set while the file waits for the user instead of being retried. */
+    problem: text().$type<UploadProblem>(),
   },
   (table) => [index('upload_state').on(table.state)],
 );
+
+/** The photo files that were stored ahead of their records, until the next start of a session. */
+export const stagedFiles = sqliteTable('stagedFile', { fileId: text().primaryKey() });
 
 /** Preferences and other small values that never sync. */
 export const localValues = sqliteTable('localValue', {

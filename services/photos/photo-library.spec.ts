@@ -1,7 +1,10 @@
 import { readFileSync, rmSync } from 'node:fs';
 import { describe, expect, it, vi } from 'vitest';
+import { putLocalValue } from '@/services/database/local-values';
 import { findUploadState } from '@/services/photos/upload-queue';
+import { readQueue } from '@/services/sync/queue/queue-state';
 import { createFakeOrg, createPhotoBytes } from '@/test/fake/fake-org';
+import { buildReply } from '@/test/support/phone-faults';
 import { buildAssetItem } from '@/test/support/push-items';
 
 async function createOrgWithPhotos(photoCount: number) {
@@ -160,4 +163,71 @@ it('clears only the files that the server has confirmed', async () => {
   await photos.clearSyncedFiles();
 
   expect(await phone.device.services.files.getByteCount('users')).toBe(pendingContent.length);
+});
+
+describe('a file that the server refuses', () => {
+  async function createOrgWithRefusedFile() {
+    const org = await createOrgWithPhotos(1);
+    org.backend.intercept('/photos', (request) => buildReply(request, 400, { error: 'invalid' }));
+    await org.phone.sync();
+    return org;
+  }
+
+  it('waits under "Needs attention" with its reason', async () => {
+    const { phone } = await createOrgWithRefusedFile();
+
+    await phone.sync();
+
+    expect(phone.status).toMatchObject({ pendingCount: 0, attentionCount: 1 });
+    expect((await readQueue(phone.store.db)).refusedUploads).toMatchObject([
+      { problem: 'invalid' },
+    ]);
+  });
+
+  it('is uploaded after Resend', async () => {
+    const { phone, photos, photoIds, listUploadStates } = await createOrgWithRefusedFile();
+
+    await photos.retryRefusedUpload(photoIds[0]);
+    await phone.sync();
+
+    expect(await listUploadStates()).toEqual(['uploaded']);
+  });
+
+  it('voids its photo when it is discarded', async () => {
+    const { backend, phone, photos, photoIds } = await createOrgWithRefusedFile();
+
+    await photos.discardRefusedUpload(photoIds[0], 'Unreadable');
+    await phone.sync();
+
+    expect(backend.listRecords('photo')).toMatchObject([{ voidReason: 'Unreadable' }]);
+    expect(phone.status).toMatchObject({ pendingCount: 0, attentionCount: 0 });
+  });
+});
+
+describe('a stored file without a record', () => {
+  async function restartWithFile(saveReference = async (db, fileId) => {}) {
+    const { phone, photos } = await createOrgWithPhotos(0);
+    const fileId = await photos.storeFile(phone.captureFile(createPhotoBytes()));
+    await saveReference(phone.store.db, fileId);
+    await phone.restart();
+    return phone.session.photos.findUri({ fileId, remoteUrl: null }, 'full');
+  }
+
+  it('is removed at the next start', async () => {
+    expect(await restartWithFile()).toBeNull();
+  });
+
+  it('stays while an unsent message refers to it', async () => {
+    const uri = await restartWithFile((db, id) => putLocalValue(db, 'draft', { photo: { id } }));
+    expect(uri).not.toBeNull();
+  });
+});
+
+it("uploads a saved photo's file after a restart", async () => {
+  const { phone, listUploadStates } = await createOrgWithPhotos(1);
+
+  await phone.restart();
+  await phone.sync();
+
+  expect(await listUploadStates()).toEqual(['uploaded']);
 });

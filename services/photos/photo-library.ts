@@ -1,16 +1,23 @@
 import type { AxiosInstance } from 'axios';
 import pLimit from 'p-limit';
-import type { Photo } from '@/domain/records/photo';
-import { buildCreate, type Write } from '@/domain/sync/write';
+import { isActivePhoto, type Photo } from '@/domain/records/photo';
+import { buildCreate, buildUpdate, type Write } from '@/domain/sync/write';
 import { downloadPhotoFile, type PhotoSize } from '@/services/api/photo-api';
+import { listRecords } from '@/services/database/records';
 import type { DeviceServices } from '@/services/device/device-services';
 import type { JpegOptions } from '@/services/device/images';
 import { getCacheDirectory, getCachePath, getOriginalPath } from '@/services/photos/photo-paths';
+import {
+  deleteUnreferencedStagedFiles,
+  insertStagedFile,
+  listAbandonedFileIds,
+} from '@/services/photos/staged-files';
 import {
   deleteUpload,
   findUploadState,
   listConfirmedFileIds,
   listUnusedFileIds,
+  setUploadState,
 } from '@/services/photos/upload-queue';
 import { readCheckpoint } from '@/services/sync/checkpoint';
 import type { LocalStore } from '@/services/sync/local-store';
@@ -43,6 +50,7 @@ export class PhotoLibrary {
   async storeFile(sourceUri: string, photoId = this.store.createId()): Promise<string> {
     // The file of a saved photo never changes.
     if (!(await this.store.findRecord('photo', photoId))) {
+      await this.store.database.runTransaction(({ db }) => insertStagedFile(db, photoId));
       await this.encodeFile(sourceUri, getOriginalPath(this.userId, photoId), PHOTO_OPTIONS);
     }
     return photoId;
@@ -113,6 +121,34 @@ export class PhotoLibrary {
   /** Call after a complete pull, when every accepted deletion has arrived. */
   async removeUnusedFiles(): Promise<void> {
     await this.removeOriginals(await listUnusedFileIds(this.store.db));
+  }
+
+  /** Removes the files of editors that ended with the app. Call before any editor opens. */
+  async removeAbandonedFiles(): Promise<void> {
+    await this.removeOriginals(await listAbandonedFileIds(this.store.db));
+    await this.store.database.runTransaction(({ db }) => deleteUnreferencedStagedFiles(db));
+  }
+
+  retryRefusedUpload(fileId: string): Promise<void> {
+    return this.store.database.runTransaction(async (transaction) => {
+      await setUploadState(transaction, fileId, 'pending');
+      transaction.markChanged('queuedItem');
+    });
+  }
+
+  /** Also voids the user's photos of the file, so that no close-out package waits for it. */
+  async discardRefusedUpload(fileId: string, voidReason: string): Promise<void> {
+    const photos = await listRecords(this.store.db, 'photo', 'fileId', [fileId]);
+    await this.store.saveEach(
+      photos
+        .filter((photo) => photo.authorId === this.userId && isActivePhoto(photo))
+        .map((photo) => buildUpdate('photo', photo, { voidReason })),
+    );
+    await this.device.files.remove(getOriginalPath(this.userId, fileId));
+    await this.store.database.runTransaction(async (transaction) => {
+      await deleteUpload(transaction.db, fileId);
+      transaction.markChanged('outbox');
+    });
   }
 
   private async listSyncedFileIds(): Promise<string[]> {

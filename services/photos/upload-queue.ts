@@ -1,14 +1,34 @@
-import { and, count, eq, exists, inArray, isNull, notExists, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  eq,
+  exists,
+  inArray,
+  isNotNull,
+  isNull,
+  notExists,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { Photo } from '@/domain/records/photo';
 import type { Db, Transaction } from '@/services/database/local-database';
-import { outbox, uploads, type UploadState } from '@/services/database/local-tables';
+import {
+  outbox,
+  uploads,
+  type UploadProblem,
+  type UploadState,
+} from '@/services/database/local-tables';
 import { photos } from '@/services/database/record-tables';
 import { UNSYNCED_STATES } from '@/services/sync/outbox/items';
 
 /** A file that the server lacks, with a photo record of it that the server has. */
 export type ReadyUpload = { readonly photo: Photo; readonly state: UploadState };
 
+export type RefusedUpload = { readonly photo: Photo; readonly problem: UploadProblem };
+
 const IS_UNCONFIRMED = inArray(uploads.state, ['pending', 'failed']);
+const IS_RETRYABLE = and(IS_UNCONFIRMED, isNull(uploads.problem));
 
 function selectUnsyncedItems(condition?: SQL): SQL {
   const isUnsynced = inArray(sql`+${outbox.state}`, UNSYNCED_STATES);
@@ -30,7 +50,7 @@ export function listReadyUploads(db: Db): Promise<ReadyUpload[]> {
     .select({ photo: photos.data, state: uploads.state })
     .from(uploads)
     .innerJoin(photos, eq(photos.fileId, uploads.fileId))
-    .where(and(IS_UNCONFIRMED, IS_PHOTO_ON_SERVER))
+    .where(and(IS_RETRYABLE, IS_PHOTO_ON_SERVER))
     .groupBy(uploads.fileId)
     .orderBy(eq(uploads.state, 'failed'), photos.takenAt);
 }
@@ -39,8 +59,18 @@ export async function countReadyUploads(db: Db): Promise<number> {
   const [row] = await db
     .select({ count: count() })
     .from(uploads)
-    .where(and(IS_UNCONFIRMED, exists(selectPhotosOfFile(IS_PHOTO_ON_SERVER))));
+    .where(and(IS_RETRYABLE, exists(selectPhotosOfFile(IS_PHOTO_ON_SERVER))));
   return row?.count ?? 0;
+}
+
+export function listRefusedUploads(db: Db): Promise<RefusedUpload[]> {
+  return db
+    .select({ photo: photos.data, problem: sql<UploadProblem>`${uploads.problem}` })
+    .from(uploads)
+    .innerJoin(photos, eq(photos.fileId, uploads.fileId))
+    .where(and(eq(uploads.state, 'failed'), isNotNull(uploads.problem), isNull(photos.deletedAt)))
+    .groupBy(uploads.fileId)
+    .orderBy(photos.takenAt);
 }
 
 /** Null for a file that was not captured on this phone. */
@@ -53,8 +83,9 @@ export async function setUploadState(
   transaction: Transaction,
   fileId: string,
   state: UploadState,
+  problem: UploadProblem | null = null,
 ): Promise<void> {
-  await transaction.db.update(uploads).set({ state }).where(eq(uploads.fileId, fileId));
+  await transaction.db.update(uploads).set({ state, problem }).where(eq(uploads.fileId, fileId));
   transaction.markChanged('outbox');
 }
 

@@ -68,6 +68,8 @@ async function startSession(database: LocalDatabase, options: SessionOptions): P
   const clock = new CorrectedClock(() => device.system.getTimeMs(), clockState);
   const store = new LocalStore(database, clock, () => device.random.createId(), user);
   const photos = new PhotoLibrary(store, api, device);
+  // Full storage must not keep the user out. The next start repeats the cleanup.
+  await photos.removeAbandonedFiles().catch(() => undefined);
   const sync = new SyncEngine({ store, api, photos, device, signal, lastSyncAt });
   await sync.refreshCounts();
   const stopTriggers = startSyncTriggers(sync, store, device);

@@ -6,6 +6,7 @@ import { ScrollScreen } from '@/components/Layout/ScrollScreen';
 import { AttentionCard } from '@/components/screens/Queue/AttentionCard';
 import { ConflictCard } from '@/components/screens/Queue/ConflictCard';
 import { PendingSection } from '@/components/screens/Queue/PendingSection';
+import { RefusedUploadCard } from '@/components/screens/Queue/RefusedUploadCard';
 import { EmptyState } from '@/components/State/EmptyState';
 import { QueryView } from '@/components/State/QueryView';
 import { Banner } from '@/components/Status/Banner';
@@ -41,8 +42,11 @@ export function QueueScreen(): ReactElement {
       <QueryView query={queueQuery}>
         {(queue) => (
           <>
-            {queue.attentionEntries.length + conflicts.length > 0 && (
+            {queue.attentionEntries.length + queue.refusedUploads.length + conflicts.length > 0 && (
               <Section title={t('queue.needsAttention')}>
+                {queue.refusedUploads.map((upload) => (
+                  <RefusedUploadCard key={upload.photo.fileId} {...upload} />
+                ))}
                 {queue.attentionEntries.map((entry) => (
                   <AttentionCard key={entry.id} entry={entry} />
                 ))}

@@ -29,9 +29,14 @@ CREATE TABLE `serverCopy` (
 	PRIMARY KEY(`entity`, `entityId`)
 );
 --> statement-breakpoint
+CREATE TABLE `stagedFile` (
+	`fileId` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `upload` (
 	`fileId` text PRIMARY KEY NOT NULL,
-	`state` text DEFAULT 'pending' NOT NULL
+	`state` text DEFAULT 'pending' NOT NULL,
+	`problem` text
 );
 --> statement-breakpoint
 CREATE INDEX `upload_state` ON `upload` (`state`);--> statement-breakpoint

@@ -5,7 +5,9 @@ import { outbox } from '@/services/database/local-tables';
 import {
   countReadyUploads,
   listReadyUploads,
+  listRefusedUploads,
   type ReadyUpload,
+  type RefusedUpload,
 } from '@/services/photos/upload-queue';
 import { PENDING_STATES, UNSYNCED_STATES } from '@/services/sync/outbox/items';
 import {
@@ -25,6 +27,7 @@ export type QueueCounts = {
 
 export type QueueContent = {
   readonly attentionEntries: readonly AttentionEntry[];
+  readonly refusedUploads: readonly RefusedUpload[];
   /** The oldest `MAX_LISTED_ITEM_COUNT` pending items. */
   readonly pendingItems: readonly QueueItem[];
   readonly pendingUploads: readonly ReadyUpload[];
@@ -39,7 +42,7 @@ export async function countQueue(db: Db): Promise<QueueCounts> {
     .where(inArray(outbox.state, PENDING_STATES));
   return {
     pendingCount: (items?.count ?? 0) + (await countReadyUploads(db)),
-    attentionCount: (await listAttentionEntries(db)).length,
+    attentionCount: (await listAttentionEntries(db)).length + (await listRefusedUploads(db)).length,
   };
 }
 
@@ -52,6 +55,7 @@ export async function readQueue(db: Db): Promise<QueueContent> {
     .limit(MAX_LISTED_ITEM_COUNT);
   return {
     attentionEntries: await listAttentionEntries(db),
+    refusedUploads: await listRefusedUploads(db),
     pendingItems: await attachRecords(db, items),
     pendingUploads: await listReadyUploads(db),
   };
