@@ -97,6 +97,10 @@ describe('status moves', () => {
     expect(org.getJob().status).toBe('submitted');
   });
 
+  it('judges a repeated whole-record move as a move', async () => {
+    expect((await org.updateJob(org.surveyor, org.getJob())).reason).toBe('bad_transition');
+  });
+
   it('answers a move on a cancelled job with a conflict', async () => {
     await org.updateJob(org.coordinator, { status: 'cancelled' });
     expect(await org.updateJob(org.surveyor, SUBMIT)).toMatchObject({

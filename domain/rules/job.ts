@@ -54,8 +54,12 @@ function isStatusMove(payload: Payload, current: Job, actor: Actor): boolean {
   if (!DETAIL_FIELDS.some((field) => field in payload)) {
     return true;
   }
-  const editsDetails = isOfficeRole(actor.role) && changesAnyField(current, payload, DETAIL_FIELDS);
-  return payload.status !== current.status && !editsDetails;
+  const changesStatus = payload.status !== current.status;
+  const changesDetails = changesAnyField(current, payload, DETAIL_FIELDS);
+  // A crew's copy of the details may be outdated, and its move may be a repeat.
+  return isOfficeRole(actor.role)
+    ? changesStatus && !changesDetails
+    : changesStatus || !changesDetails;
 }
 
 export function selectJobRule(payload: Payload, current: Job | null, actor: Actor): Rule<'job'> {

@@ -21,8 +21,12 @@ function parseCursor(instant: string): bigint {
 /** Reads an ISO instant as a stamp. In a query string, the unescaped `+` of an offset is a space. */
 export const cursorSchema = z
   .string()
-  .transform((text) => text.replace(/ (?=\d\d:\d\d$)/, '+'))
+  .transform((text) => text.replace(/ (?=\d\d:?\d\d$)/, '+').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   .pipe(
-    z.union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })]),
+    z.union([
+      z.iso.datetime({ offset: true }),
+      z.iso.datetime({ offset: true, precision: -1 }),
+      z.iso.date(),
+    ]),
   )
   .transform(parseCursor);

@@ -73,12 +73,15 @@ describe('cursor', () => {
     expect((await org.surveyor.pullAll()).changes.violation).toHaveLength(300);
   });
 
-  test.for(['2020-01-01T00:00:00Z', '2020-01-01T00:00Z', '1969-01-01T00:00:00.123456789+05:30'])(
-    'accepts since=%s',
-    async (since, { org }) => {
-      expect((await org.surveyor.get(`/sync?since=${since}`)).body.changes.org).toHaveLength(1);
-    },
-  );
+  test.for([
+    '2020-01-01T00:00:00Z',
+    '2020-01-01T00:00Z',
+    '2020-01-01',
+    '2020-01-01T00:00:00+0200',
+    '1969-01-01T00:00:00.123456789+05:30',
+  ])('accepts since=%s', async (since, { org }) => {
+    expect((await org.surveyor.get(`/sync?since=${since}`)).body.changes.org).toHaveLength(1);
+  });
 
   test.for(['yesterday', '', '2027-02-30T00:00:00Z', '1799436100'])(
     'refuses since=%s',
