@@ -8,7 +8,7 @@ import {
 } from '@/domain/records/fields';
 
 /** Changes that the office made while the crew was offline. */
-export const SUBMISSION_FLAGS = ['site_moved', 'primary_changed'] as const;
+export const SUBMISSION_FLAGS = ['site_moved', 'primary_changed', 'after_approval'] as const;
 export type SubmissionFlag = (typeof SUBMISSION_FLAGS)[number];
 
 /** Where a job or a survey was submitted. The rules set `insideGeofence`, `distanceM` and `flags`. */

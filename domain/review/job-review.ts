@@ -26,6 +26,8 @@ export type JobReview = {
   /** The primary first. `surveys` has the same order. */
   readonly candidates: readonly Candidate[];
   readonly surveys: readonly ReviewedSurvey[];
+  /** A survey arrived after the job was approved. `surveys` omits it. */
+  readonly hasLateSurvey: boolean;
   /** Only the assets that the job worked on. */
   readonly assetWorks: readonly AssetWork[];
   /** The site's open violations. */

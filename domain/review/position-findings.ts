@@ -47,6 +47,9 @@ function checkSurvey({ survey, candidate }: ReviewedSurvey, review: JobReview): 
 export function listPositionFindings(review: JobReview): Finding[] {
   const { job, surveys } = review;
   const flags = new Set([...job.flags, ...surveys.flatMap(({ survey }) => survey.flags)]);
+  if (review.hasLateSurvey) {
+    flags.add('after_approval');
+  }
   return [
     ...checkSubmission(job, review),
     ...surveys.flatMap((survey) => checkSurvey(survey, review)),

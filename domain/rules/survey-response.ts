@@ -41,13 +41,14 @@ export const surveyResponseRule: Rule<'surveyResponse'> = {
     }
     assertNoProblems(validateAnswers(template, survey));
     const submission = await evaluateSubmission(request, job, survey);
-    const hasPrimaryChanged = survey.candidateKind === 'primary' && candidate.kind !== 'primary';
-    return {
-      ...survey,
-      ...submission,
-      flags: hasPrimaryChanged ? [...submission.flags, 'primary_changed'] : submission.flags,
-      submittedAt: request.item.updatedAt,
-    };
+    const flags = [...submission.flags];
+    if (survey.candidateKind === 'primary' && candidate.kind !== 'primary') {
+      flags.push('primary_changed');
+    }
+    if (job.status === 'approved') {
+      flags.push('after_approval');
+    }
+    return { ...survey, ...submission, flags, submittedAt: request.item.updatedAt };
   },
   async remove({ item, records }, current) {
     const deletedAt = item.updatedAt;

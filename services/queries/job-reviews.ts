@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { AssetWork } from '@/domain/assets/job-work';
 import { localizeTemplate } from '@/domain/forms/format-answer';
-import { listSubmissions } from '@/domain/forms/latest-surveys';
+import { isAfterApproval, listSubmissions } from '@/domain/forms/latest-surveys';
 import type { Candidate } from '@/domain/records/candidate';
 import type { Job } from '@/domain/records/job';
 import {
@@ -37,21 +37,32 @@ type ReviewRecords = Omit<JobReview, 'photos'>;
 async function loadSurveys(
   db: Db,
   jobs: readonly Job[],
-): Promise<(job: Job, candidate: Candidate) => ReviewedSurvey | null> {
+): Promise<
+  (job: Job, candidates: readonly Candidate[]) => Pick<JobReview, 'surveys' | 'hasLateSurvey'>
+> {
   const jobIds = jobs.map(({ id }) => id);
   const surveys = listSubmissions(await listRecords(db, 'surveyResponse', 'jobId', jobIds));
   const templateIds = surveys.map(({ templateId }) => templateId);
   const templates = await listRecords(db, 'formTemplate', 'id', templateIds);
-  const versionsByKey = groupBy(surveys, ({ jobId, candidateId }) => `${jobId}/${candidateId}`);
+  const versionsByKey = groupBy(
+    surveys.filter((survey) => !isAfterApproval(survey)),
+    ({ jobId, candidateId }) => `${jobId}/${candidateId}`,
+  );
+  const lateJobIds = new Set(surveys.filter(isAfterApproval).map(({ jobId }) => jobId));
 
-  return (job, candidate) => {
+  function findSurvey(job: Job, candidate: Candidate): ReviewedSurvey | null {
     const versions = versionsByKey.get(`${job.id}/${candidate.id}`) ?? [];
     const [survey] = versions;
     const template = templates.find(({ id }) => id === survey?.templateId);
     return survey && template
       ? { survey, template, candidate, returnedSurvey: findReturnedSurvey(job, versions) }
       : null;
-  };
+  }
+
+  return (job, candidates) => ({
+    surveys: candidates.flatMap((candidate) => findSurvey(job, candidate) ?? []),
+    hasLateSurvey: lateJobIds.has(job.id),
+  });
 }
 
 async function loadAssetWorks(db: Db, jobs: readonly Job[]): Promise<(job: Job) => AssetWork[]> {
@@ -137,7 +148,7 @@ async function attachPhotos(db: Db, reviews: readonly ReviewRecords[]): Promise<
 /** Omits a job whose site has not synced. The number of queries does not depend on `jobs`. */
 export async function loadJobReviews(db: Db, jobs: readonly Job[]): Promise<JobReview[]> {
   const findSiteRecords = await loadSites(db, jobs);
-  const findSurvey = await loadSurveys(db, jobs);
+  const getSurveyRecords = await loadSurveys(db, jobs);
   const listAssetWorks = await loadAssetWorks(db, jobs);
 
   const reviews = jobs.flatMap((job) => {
@@ -145,8 +156,8 @@ export async function loadJobReviews(db: Db, jobs: readonly Job[]): Promise<JobR
     if (!siteRecords) {
       return [];
     }
-    const surveys = siteRecords.candidates.flatMap((candidate) => findSurvey(job, candidate) ?? []);
-    return { ...siteRecords, job, surveys, assetWorks: listAssetWorks(job) };
+    const surveyRecords = getSurveyRecords(job, siteRecords.candidates);
+    return { ...siteRecords, ...surveyRecords, job, assetWorks: listAssetWorks(job) };
   });
   return attachPhotos(db, reviews);
 }

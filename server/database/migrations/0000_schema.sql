@@ -9,7 +9,7 @@ CREATE TYPE "public"."wifi_band" AS ENUM('2.4', '5', '6');--> statement-breakpoi
 CREATE TYPE "public"."code_purpose" AS ENUM('invitation', 'password_reset');--> statement-breakpoint
 CREATE TYPE "public"."job_status" AS ENUM('assigned', 'in_progress', 'submitted', 'returned', 'approved', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."job_type" AS ENUM('cbrs_survey', 'hmno_survey', 'wifi_install', 'asset_audit');--> statement-breakpoint
-CREATE TYPE "public"."submission_flag" AS ENUM('site_moved', 'primary_changed');--> statement-breakpoint
+CREATE TYPE "public"."submission_flag" AS ENUM('site_moved', 'primary_changed', 'after_approval');--> statement-breakpoint
 CREATE TYPE "public"."survey_status" AS ENUM('draft', 'submitted');--> statement-breakpoint
 CREATE TYPE "public"."unit_system" AS ENUM('metric', 'imperial');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('surveyor', 'installer', 'coordinator', 'admin');--> statement-breakpoint

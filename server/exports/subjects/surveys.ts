@@ -98,6 +98,7 @@ export async function openSurveyTable(
   const isExported = and(
     isInScope(surveyResponses, scope),
     eq(surveyResponses.status, 'submitted'),
+    sql`'after_approval' <> all(${surveyResponses.flags})`,
   );
   // The ids are read first, so that the columns cover every survey among them.
   const ids = await listLatestIds(database, isExported);

@@ -56,6 +56,15 @@ describe('GET /jobs/:id/sas-registration.json', () => {
     expect((await getRegistration(job)).body.missing).toEqual([{ name: 'survey' }]);
   });
 
+  it('ignores a survey that arrives after approval, as the export does', async () => {
+    const job = await startJob(org, 'cbrs_survey');
+    await job.addSurvey(RADIO);
+    await job.submitAndApprove();
+    await job.addSurvey({ ...RADIO, cbsdSerialNumber: 'R-LATE' });
+    expect((await getRegistration(job)).body.registrationRequest).toMatchObject([RADIO]);
+    expect(String((await org.admin.get('/exports/surveys.csv')).body)).not.toContain('R-LATE');
+  });
+
   it('refuses a job that is not approved', async () => {
     const job = await startJob(org, 'cbrs_survey');
     await job.addSurvey(RADIO);
