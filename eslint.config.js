@@ -21,6 +21,11 @@ const ALLOWED_IMPORTS = {
 };
 
 const PARENT_IMPORT = { regex: '^\\.\\./', message: 'Use a root-relative import (@/…).' };
+const DATE_FNS_IMPORT = {
+  regex: '^date-fns(/locale)?$',
+  message:
+    'Import one function or locale (date-fns/addDays): Metro bundles all that an index exports.',
+};
 const PLATFORM_IMPORT = {
   regex: '^(?!@/|\\./|zod$|fast-deep-equal$|date-fns)',
   message: 'domain/ runs on the phone and on the server: it imports no React, Expo or Node module.',
@@ -30,6 +35,7 @@ function restrictImports([directory, allowedDirectories]) {
   const allowed = [directory, ...allowedDirectories];
   const patterns = [
     PARENT_IMPORT,
+    DATE_FNS_IMPORT,
     {
       regex: `^@/(?!(${allowed.join('|')})(/|$))`,
       message: `${directory}/ may import only from ${allowed.join(', ')}.`,
@@ -65,6 +71,11 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
+  },
+  {
+    // The peers are installed only by `npm run bench`, and tsc checks every other import.
+    files: ['bench/**/*.ts'],
+    rules: { 'import/no-unresolved': 'off' },
   },
   ...Object.entries(ALLOWED_IMPORTS).map(restrictImports),
 ]);

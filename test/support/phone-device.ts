@@ -20,7 +20,7 @@ export function createNodeDevice(
   let isOnline = true;
   let clockErrorMs = 0;
 
-  function watchEvent(name: string, listener: (value: never) => void) {
+  function watchEvent<Value>(name: string, listener: (value: Value) => void) {
     events.on(name, listener);
     return () => void events.off(name, listener);
   }

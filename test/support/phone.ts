@@ -28,7 +28,7 @@ export class Phone {
   }
 
   get session() {
-    return this.auth.session;
+    return this.auth.session!;
   }
 
   get store() {
@@ -71,7 +71,9 @@ export class Phone {
     id: string,
     fields: Partial<EntityRecord<Entity>>,
   ) {
-    await this.store.save([buildUpdate(entity, await this.store.findRecord(entity, id), fields)]);
+    await this.store.save([
+      buildUpdate(entity, (await this.store.findRecord(entity, id))!, fields),
+    ]);
   }
 
   async listRecords<Entity extends EntityName>(entity: Entity) {

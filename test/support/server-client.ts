@@ -6,7 +6,7 @@ type PhotoFields = { photoId: string; parentType: string; parentId: string };
 
 export function buildPhotoForm(fields: PhotoFields, jpeg: Uint8Array) {
   const form = new FormData();
-  form.append('file', new Blob([jpeg], { type: 'image/jpeg' }), 'photo.jpg');
+  form.append('file', new Blob([jpeg as BlobPart], { type: 'image/jpeg' }), 'photo.jpg');
   for (const [name, value] of Object.entries(fields)) {
     form.append(name, value);
   }
@@ -25,7 +25,9 @@ export function createApiClient(serverUrl: string, accessToken?: string) {
         ...headers,
       },
       body:
-        isForm || typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body),
+        isForm || typeof body === 'string' || Buffer.isBuffer(body)
+          ? (body as BodyInit)
+          : JSON.stringify(body),
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const isJson =
@@ -58,14 +60,14 @@ export function createApiClient(serverUrl: string, accessToken?: string) {
   /** The last page, with the changes of all pages. */
   async function pullAll(since?: string): Promise<PullResponse> {
     const pages = [await pullPage(since)];
-    while (pages.at(-1).hasMore) {
-      pages.push(await pullPage(pages.at(-1).cursor));
+    while (pages.at(-1)!.hasMore) {
+      pages.push(await pullPage(pages.at(-1)!.cursor));
     }
     const entries = ENTITY_NAMES.map((entity) => [
       entity,
-      pages.flatMap(({ changes }) => changes[entity]),
+      pages.flatMap<EntityRecord>(({ changes }) => changes[entity]),
     ]);
-    return { ...pages.at(-1), changes: Object.fromEntries(entries) as Changes };
+    return { ...pages.at(-1)!, changes: Object.fromEntries(entries) as Changes };
   }
 
   return {

@@ -34,7 +34,7 @@ export function addTestAccount(server: Server, orgId: string, role: Role, fields
 
 export async function addTestUser(server: Server, orgId: string, role: Role, fields: object = {}) {
   const { email } = await addTestAccount(server, orgId, role, fields);
-  return signIn(server.url, email);
+  return signIn(server.url, email!);
 }
 
 /** A new org with one signed-in user for each role. */

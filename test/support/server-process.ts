@@ -13,7 +13,7 @@ export async function startServerProcess(
   environment: ServerEnvironment,
   { variables = {}, command: [executable, ...args] = SERVER_COMMAND }: ProcessOptions = {},
 ) {
-  const child = spawn(executable, args, {
+  const child = spawn(executable!, args, {
     cwd: REPOSITORY_ROOT,
     // The address is read from a log line at level `info`.
     env: { ...process.env, ...environment.variables, LOG_LEVEL: 'info', ...variables },

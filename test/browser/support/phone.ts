@@ -24,7 +24,7 @@ export async function installApp(
     [
       [SERVER_URL_KEY, serverUrl],
       [DEVICE_STATE_KEY, JSON.stringify({ state, version: 0 })],
-    ],
+    ] as const,
   );
   return context.newPage();
 }
