@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { formatISO, parseISO } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import type { DatePicker, DatePickerProps } from '@/services/device/date-picker';
