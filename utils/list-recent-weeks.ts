@@ -1,4 +1,5 @@
-import { addWeeks, startOfISOWeek } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 /** Instants. `start` is inclusive and `end` is exclusive. */
 export type Week = { readonly start: string; readonly end: string };
