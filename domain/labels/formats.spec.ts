@@ -24,6 +24,7 @@ describe('GS1', () => {
     [`(01) ${GTIN} (21) ${serial} (10) L1`, { serial }],
     [`]C18004${serial}`, { serial }],
     [`https://id.example.com/01/${GTIN}/10/L1/21/RX%2F77?17=270101`, { serial: 'RX/77' }],
+    [`010952417730184221${serial}`, { serial }],
     ['2102351234567890', { serial: '2102351234567890' }],
     ['0109524177301842', { serial: '0109524177301842' }],
   ])('reads %j', expectLabel);
@@ -34,6 +35,8 @@ describe('ISO 15434', () => {
     [`[)>${RS}05${GS}01${GTIN}${GS}21${serial}${RS}\x04`, { serial }],
     [`[)>${RS}06${GS}1PGW-710${RS}06${GS}S${serial}${RS}\x04`, { serial, model: 'GW-710' }],
     [`[)>${RS}06${GS}25SUN1234${GS}S${serial}${GS}P55${GS}11PABCDEFGHIJ${RS}\x04`, { serial }],
+    [`[)>${RS}12${GS}MFR 0CVA5${GS}SER ${serial}${GS}PNR GW-710`, { serial, model: 'GW-710' }],
+    [`[)>${RS}06${GS}18S0CVA5${serial}`, { serial: `0CVA5${serial}` }],
     [`]d1[)>${RS}06${GS}S${serial}`, { serial }],
   ])('reads %j', expectLabel);
 });
@@ -52,6 +55,10 @@ describe('key-value', () => {
     [`sn=${serial}&model=GW-710`, { serial, model: 'GW-710' }],
     [`GPON SN: 485754431A2B3C4D S/N: ${serial}`, { serial }],
     ['PON SN:485754431a2b3c4d', { serial: 'HWTC1A2B3C4D' }],
+    ['PON S/N: 48575443 1A2B3C4D', { serial: 'HWTC1A2B3C4D' }],
+    ['SN: HWTC-1A2B3C4D', { serial: 'HWTC1A2B3C4D' }],
+    [`SN：${serial}；MAC：${mac}`, { serial, mac }],
+    [`*${serial}*`, { serial }],
     ['MAC: AA:BB:CC:DD:EE:FF', { mac: 'AA:BB:CC:DD:EE:FF' }],
     ['aa:bb:cc:dd:ee:ff', { mac: 'AA:BB:CC:DD:EE:FF' }],
     [`SN: MAC: ${mac}`, { mac }],
@@ -77,6 +84,8 @@ it.each([
   [`https://id.example.com/01/${GTIN}`, 'qr', 'productCode'],
   [']C100395241770000044183', 'code128', 'packageCode'],
   ['www.example.com/support', 'qr', 'link'],
+  ['qr.example.de/gw-710', 'qr', 'link'],
+  [']E495241777', 'text', 'productCode'],
   ['0000.5e00.53a1', 'code128', 'macAddress'],
   ['WIFI:S:Harbor;;', 'qr', 'wifiNetwork'],
   ['Scan to download the app', 'qr', 'otherData'],

@@ -6,11 +6,17 @@ function encodeHex(text: string): string {
   return [...text].map((character) => character.charCodeAt(0).toString(16)).join('');
 }
 
-const VENDOR_IDS_BY_HEX = new Map(VENDOR_IDS.map((vendorId) => [encodeHex(vendorId), vendorId]));
+const VENDOR_IDS_BY_SPELLING = new Map(
+  VENDOR_IDS.flatMap((vendorId) => [
+    [vendorId.toLowerCase(), vendorId],
+    [encodeHex(vendorId), vendorId],
+  ]),
+);
+const GPON_SERIAL = /^([0-9a-f]{8}|[a-z]{4})[- ]?([0-9a-f]{8})$/i;
 
-/** Decodes a hex-encoded vendor id, so that both spellings of a GPON serial name one asset. */
+/** Decodes a hex-encoded vendor id and drops a separator, so that every spelling names one asset. */
 export function normalizeGponSerial(serial: string): string {
-  const [, vendorHex = '', unitHex = ''] = /^([0-9a-f]{8})([0-9a-f]{8})$/i.exec(serial) ?? [];
-  const vendorId = VENDOR_IDS_BY_HEX.get(vendorHex.toLowerCase());
+  const [, vendorText = '', unitHex = ''] = GPON_SERIAL.exec(serial) ?? [];
+  const vendorId = VENDOR_IDS_BY_SPELLING.get(vendorText.toLowerCase());
   return vendorId ? vendorId + unitHex.toUpperCase() : serial;
 }

@@ -77,6 +77,7 @@ export function parseGs1(text: string, isDeclared: boolean): ParsedLabel | null 
   const hasEvidence =
     elements !== null &&
     (text.includes(GROUP_SEPARATOR) ||
+      /^01\d{14}21\d*[A-Z]/i.test(text) ||
       ['00', '01', '02'].some((key) => hasValidCheckDigit(elements.get(key) ?? '')));
   return isDeclared || hasEvidence ? toLabel(elements) : null;
 }

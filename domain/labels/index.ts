@@ -11,9 +11,16 @@ import { parseWifi } from '@/domain/labels/wifi';
 /** The ISO/IEC 15424 prefix that some scanners leave in the payload. */
 const SYMBOLOGY_IDENTIFIER = /^\][A-Za-z]\d/;
 const GS1_SYMBOLOGY_IDENTIFIER = /^\](C1|e0|d2|Q3|J1|z1)/;
+const EAN_SYMBOLOGY_IDENTIFIER = /^\]E\d/;
+/** The start and stop characters, which some scanners transmit. */
+const CODE_39_FRAME = /^\*([^*]+)\*$/;
 
 function getPayloadText(payload: string): string {
-  return payload.replaceAll('\0', '').trim().replace(SYMBOLOGY_IDENTIFIER, '');
+  return payload
+    .replaceAll('\0', '')
+    .trim()
+    .replace(SYMBOLOGY_IDENTIFIER, '')
+    .replace(CODE_39_FRAME, '$1');
 }
 
 function parsePayload(payload: string, format: string): ParsedLabel {
@@ -25,7 +32,7 @@ function parsePayload(payload: string, format: string): ParsedLabel {
     parseLink(text) ??
     parseGs1(text, GS1_SYMBOLOGY_IDENTIFIER.test(payload.trim())) ??
     parseKeyValue(text) ??
-    parseSingleValue(text, format)
+    parseSingleValue(text, EAN_SYMBOLOGY_IDENTIFIER.test(payload.trim()) ? 'ean' : format)
   );
 }
 

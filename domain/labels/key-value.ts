@@ -68,14 +68,14 @@ function findValue(fields: readonly Field[], keyPatterns: readonly string[]): st
 }
 
 export function parseKeyValue(text: string): ParsedLabel | null {
-  const fields = splitFields(text.replace(/[\r\x1d\x1e]/g, '\n'));
+  const fields = splitFields(text.replace(/[\r\x1d\x1e；，]/g, '\n'));
   if (fields.length === 0) {
     return null;
   }
   const macText = findValue(fields, MAC_KEYS);
   return {
     // A serial may be printed in groups of digits. Other text after it is not part of it.
-    serial: findValue(fields, SERIAL_KEYS)?.match(/[^\s,;|]+(?: \d+(?!\S))*/)?.[0],
+    serial: findValue(fields, SERIAL_KEYS)?.match(/[^\s,;|]+(?: (?:\d+|[\dA-F]{8})(?!\S))*/)?.[0],
     mac: parseMac(macText) ?? parseMac(macText?.split(/[\s,;]/)[0]),
     model: findValue(fields, MODEL_KEYS),
     ssid: findValue(fields, SSID_KEYS),

@@ -2,7 +2,7 @@ import { parseKeyValue } from '@/domain/labels/key-value';
 import type { ParsedLabel } from '@/domain/labels/label';
 
 const LINK =
-  /^([a-z][a-z\d+.-]*:\/\/|www\.|mailto:|tel:|([a-z\d-]+\.)+(com|net|org|io|ly|co)(\/|$))/i;
+  /^([a-z][a-z\d+.-]*:\/\/|www\.|mailto:|tel:|([a-z\d-]+\.)+((com|net|org|io|ly|co)$|[a-z]{2,}\/))/i;
 /** A GS1 Digital Link path: the product, optional qualifiers, then the serial. */
 const DIGITAL_LINK_PATH = /\/01\/\d{8,14}(?:\/(?:22|10)\/[^/]+)*(?:\/21\/([^/]+))?\/?$/;
 

@@ -4,7 +4,7 @@ import { parseMac } from '@/domain/labels/mac';
 
 const PRODUCT_CODE_FORMAT = /ean|upc|itf-?14/i;
 /** One token, or groups of capitals and digits. */
-const SERIAL = /^([\w./#+-]+|(?=.*\d)[A-Z\d ./-]+)$/;
+const SERIAL = /^([\w./#+$%-]+|(?=.*\d)[A-Z\d ./-]+)$/;
 
 export function parseSingleValue(text: string, format: string): ParsedLabel {
   const isGtin = /^\d{12,14}$/.test(text) && hasValidCheckDigit(text);
