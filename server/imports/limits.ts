@@ -9,6 +9,9 @@ export const MAX_SHARED_STRING_BYTES = 40 * BYTES_PER_MEGABYTE;
 /** One row, placemark or feature. */
 export const MAX_ROW_BYTES = 4 * BYTES_PER_MEGABYTE;
 export const MAX_COLUMN_COUNT = 1000;
+/** The nesting of XML elements or JSON values, and their number in one row. */
+export const MAX_DEPTH = 100;
+export const MAX_ROW_NODE_COUNT = 200_000;
 
 export function assertCountLimit(count: number, maxCount: number, pluralNoun: string): void {
   if (count > maxCount) {

@@ -41,6 +41,7 @@ async function readSiteList(
   { table, header }: ChosenTable,
   mapping: ColumnMapping,
 ): Promise<SiteList> {
+  assertRowLimit(((await table.estimateRowCount?.()) ?? 0) - header.rowNumber);
   const readSiteRow = createSiteRowReader(table.kind, header.labels, mapping);
   const mappedIndexes = Object.values(mapping).filter((index) => index !== null);
   const builder = new SiteListBuilder();

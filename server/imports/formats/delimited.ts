@@ -3,6 +3,7 @@ import { CsvError, parse, type Info, type Parser } from 'csv-parse';
 import type { SourceRow } from '@/domain/imports/source-row';
 import { unescapeFormula } from '@/server/exports/formats/cell-text';
 import { createSizeLimitError } from '@/server/http/api-error';
+import { countRows } from '@/server/imports/formats/count-rows';
 import { readChunks } from '@/server/imports/formats/read-chunks';
 import type { SourceTable } from '@/server/imports/formats/source-table';
 import { ImportFileError } from '@/server/imports/import-file-error';
@@ -71,5 +72,8 @@ export function listDelimitedTables(bytes: Buffer): SourceTable[] {
   return DELIMITERS.map((delimiter) => ({
     kind: 'delimited',
     readRows: () => readDelimitedRows(bytes, delimiter),
+    // A line is a row unless it is inside a quoted value.
+    estimateRowCount: async () =>
+      bytes.includes('"') ? 0 : countRows(readChunks(bytes), '\n', /\w/),
   }));
 }

@@ -1,10 +1,15 @@
-import { JSONParser } from '@streamparser/json';
+import { JSONParser, TokenType } from '@streamparser/json';
 import { z } from 'zod';
-import { createSizeLimitError } from '@/server/http/api-error';
+import { ApiError, createSizeLimitError } from '@/server/http/api-error';
 import type { Feature } from '@/server/imports/formats/feature-table';
 import { readChunks } from '@/server/imports/formats/read-chunks';
 import { ImportFileError } from '@/server/imports/import-file-error';
-import { MAX_ROW_BYTES } from '@/server/imports/limits';
+import {
+  MAX_DEPTH,
+  MAX_ROW_BYTES,
+  MAX_ROW_NODE_COUNT,
+  assertCountLimit,
+} from '@/server/imports/limits';
 
 const positionSchema = z.array(z.unknown());
 
@@ -49,11 +54,30 @@ export async function* readGeoJsonFeatures(bytes: Buffer): AsyncGenerator<Featur
   const features: Feature[] = [];
   let hasFeatures = false;
   let bufferedByteCount = 0;
-  parser.onError = rejectFile;
+  let depth = 0;
+  let nodeCount = 0;
+  // The parser also passes on what the other callbacks throw.
+  parser.onError = (error) => {
+    if (error instanceof ApiError) {
+      throw error;
+    }
+    rejectFile();
+  };
+  parser.onToken = ({ token }) => {
+    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) {
+      depth += 1;
+      nodeCount += 1;
+      assertCountLimit(depth, MAX_DEPTH, 'levels of JSON');
+      assertCountLimit(nodeCount, MAX_ROW_NODE_COUNT, 'objects and arrays in one feature');
+    } else if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) {
+      depth -= 1;
+    }
+  };
   parser.onValue = ({ value }) => {
     features.push(toFeature(value));
     hasFeatures = true;
     bufferedByteCount = 0;
+    nodeCount = 0;
   };
   for await (const chunk of readChunks(bytes)) {
     bufferedByteCount += chunk.length;

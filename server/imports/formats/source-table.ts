@@ -6,4 +6,6 @@ export type SourceTable = {
   readonly sheetName?: string;
   /** Streams the non-empty rows from the start, each time it is called. */
   readRows(): AsyncIterable<SourceRow>;
+  /** A quick lower bound of the number of non-empty rows. */
+  estimateRowCount?(): Promise<number>;
 };

@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { SourceRow } from '@/domain/imports/source-row';
 import { createSizeLimitError } from '@/server/http/api-error';
 import type { Archive, ArchiveEntry } from '@/server/imports/formats/archive';
+import { countRows } from '@/server/imports/formats/count-rows';
 import type { SourceTable } from '@/server/imports/formats/source-table';
 import {
   createNumberFormatter,
@@ -17,6 +18,7 @@ import { ImportFileError } from '@/server/imports/import-file-error';
 import { MAX_SHARED_STRING_BYTES } from '@/server/imports/limits';
 
 export const WORKBOOK_PATH = 'xl/workbook.xml';
+const CELL_VALUE_END = /\w<\/[vt]>/;
 
 /** The built-in date and time formats by `numFmtId`, which a workbook uses without defining. */
 const BUILT_IN_PATTERNS = {
@@ -114,6 +116,8 @@ export async function listSheetTables(archive: Archive): Promise<SourceTable[]> 
         kind: 'sheet',
         sheetName: sheet.name,
         readRows: () => readSheetRows(entry, context),
+        estimateRowCount: async () =>
+          entry ? countRows(entry.readChunks(), '</row>', CELL_VALUE_END) : 0,
       };
     });
 }

@@ -1,7 +1,12 @@
 import { SaxesParser } from 'saxes';
 import { createSizeLimitError } from '@/server/http/api-error';
 import { ImportFileError } from '@/server/imports/import-file-error';
-import { MAX_ROW_BYTES, assertCountLimit } from '@/server/imports/limits';
+import {
+  MAX_DEPTH,
+  MAX_ROW_BYTES,
+  MAX_ROW_NODE_COUNT,
+  assertCountLimit,
+} from '@/server/imports/limits';
 
 export type XmlElement = {
   /** Without a namespace prefix. */
@@ -10,9 +15,6 @@ export type XmlElement = {
   readonly children: XmlElement[];
   text: string;
 };
-
-const MAX_DEPTH = 100;
-const MAX_DESCENDANT_COUNT = 200_000;
 
 export function findChild(element: XmlElement, name: string): XmlElement | undefined {
   return element.children.find((child) => child.name === name);
@@ -63,7 +65,7 @@ export async function* readXmlElements(
     depth += 1;
     descendantCount = parent ? descendantCount + 1 : 0;
     assertCountLimit(depth, MAX_DEPTH, 'levels of XML');
-    assertCountLimit(descendantCount, MAX_DESCENDANT_COUNT, 'XML elements in one row');
+    assertCountLimit(descendantCount, MAX_ROW_NODE_COUNT, 'XML elements in one row');
     if (parent || name === elementName) {
       const element = { name, attributes, children: [], text: '' };
       parent?.children.push(element);

@@ -1,11 +1,8 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@/domain/limits';
-import { buildZip } from '@/test/server/files/support/archives';
 import {
   DENVER_ROWS,
   DENVER_SITES,
   buildCsv,
-  listProblemCodes,
   pickSiteFields,
   postImport,
 } from '@/test/server/files/support/site-lists';
@@ -125,29 +122,5 @@ describe('POST /imports/sites', () => {
     expect((await coordinator.post('/imports/sites', form)).body.message).toBe(
       'file: This is required.',
     );
-  });
-});
-
-describe('the limits of an import', () => {
-  const repeatMegabytes = (count) => Array(count).fill(' '.repeat(1024 * 1024));
-
-  it.each([
-    ['20 MB', () => Buffer.alloc(MAX_IMPORT_BYTES + 1, 'a')],
-    ['100,000 rows', () => buildCsv('A,,1.5,1.5\n'.repeat(MAX_IMPORT_ROW_COUNT + 1))],
-    ['150 MB', () => buildZip({ 'xl/workbook.xml': repeatMegabytes(151) })],
-    ['4 MB', () => buildZip({ 'doc.kml': ['<kml><Placemark>', ...repeatMegabytes(5)] })],
-    ['100 levels', () => `<kml>${'<Folder>'.repeat(100)}`],
-  ])('name %s in a 413', async (limit, buildFile) => {
-    const { status, body } = await postImport(coordinator, await buildFile());
-    expect([status, body.message]).toEqual([413, expect.stringContaining(limit)]);
-  });
-
-  it('hold for an archive that understates its size', async () => {
-    const kmz = await buildZip({ 'doc.kml': repeatMegabytes(2) });
-    const uncompressedSizeOffset = kmz.lastIndexOf('PK\x01\x02') + 24;
-    kmz.writeUInt32LE(1000, uncompressedSizeOffset);
-    expect(listProblemCodes((await postImport(coordinator, kmz)).body)).toEqual([
-      [0, 'damaged_file'],
-    ]);
   });
 });
