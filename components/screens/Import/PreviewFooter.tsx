@@ -9,10 +9,10 @@ import type { ImportResult, SiteImport } from '@/hooks/office/useSiteImport';
 type PreviewFooterProps = { readonly result: ImportResult; readonly siteImport: SiteImport };
 
 export function PreviewFooter({ result, siteImport }: PreviewFooterProps): ReactElement {
-  const { sites, problems, created, updated } = result.response;
+  const { sites, problems } = result.response;
   const { t } = useTranslation('office');
   const [skipProblemRows, setSkipProblemRows] = useState(false);
-  const changeCount = created + updated;
+  const changeCount = sites.filter(({ outcome }) => outcome !== 'unchanged').length;
 
   if (sites.length === 0) {
     return <Button label={t('import.chooseFile')} onPress={siteImport.pickFile} />;
