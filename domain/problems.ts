@@ -12,6 +12,9 @@ export type Problem = {
   readonly params?: Readonly<Record<string, string | number>>;
 };
 
+/** Keeps a refusal, which the server stores with the item's receipt, small. */
+const MAX_PROBLEM_COUNT = 100;
+
 function isProblemCode(text: string): text is ProblemCode {
   return text in englishMessages;
 }
@@ -60,7 +63,7 @@ export function validateSchema<Value>(schema: z.ZodType<Value>, input: unknown):
   if (result.success) {
     return acceptValue(result.data);
   }
-  const problems = result.error.issues.map((issue) => ({
+  const problems = result.error.issues.slice(0, MAX_PROBLEM_COUNT).map((issue) => ({
     ...describeIssue(issue),
     // An invalid key is itself unstorable input, so the problem names its parent.
     field: (issue.code === 'invalid_key' ? issue.path.slice(0, -1) : issue.path).join('.'),

@@ -26,6 +26,14 @@ it('accepts an incomplete draft', async () => {
   expect(result.status).toBe('ok');
 });
 
+it('refuses answers with too many values before it validates each', async () => {
+  const item = org.buildSurveyItem({ values: { mountPhoto: Array(20_000).fill(0) } });
+  expect(await org.pushItem(org.surveyor, item)).toMatchObject({
+    reason: 'limit',
+    message: 'values: The limit is 20,000 values.',
+  });
+});
+
 it('refuses a draft with half of a position', async () => {
   const result = await org.pushItem(org.surveyor, org.buildSurveyItem({ lng: null }));
   expect(result.problems).toEqual([{ code: 'incomplete_position', field: 'lat' }]);

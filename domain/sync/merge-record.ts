@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { z } from 'zod';
+import { MAX_NESTED_VALUE_COUNT } from '@/domain/limits';
 import { validateSchema } from '@/domain/problems';
 import { RECORD_SCHEMAS, type EntityRecord } from '@/domain/records/entities';
 import type { EntityName } from '@/domain/records/entity-name';
@@ -7,6 +8,20 @@ import type { Rule, WriteRequest } from '@/domain/rules/rule';
 import { RuleError } from '@/domain/rules/rule-error';
 import { clampInstant } from '@/domain/sync/clamp-instant';
 import type { Payload } from '@/domain/sync/protocol';
+
+function assertNestedValueLimit(field: string, collection: object): void {
+  const values: unknown[] = [collection];
+  // Not recursive, because a payload can nest deeper than the call stack.
+  for (const value of values) {
+    const children = typeof value === 'object' && value !== null ? Object.values(value) : [];
+    if (values.length - 1 + children.length > MAX_NESTED_VALUE_COUNT) {
+      throw new RuleError('limit', [
+        { code: 'too_many_values', field, params: { max: MAX_NESTED_VALUE_COUNT } },
+      ]);
+    }
+    values.push(...children);
+  }
+}
 
 function parseRecord(entity: EntityName, fields: Payload): EntityRecord {
   const schema: z.ZodType<EntityRecord> = RECORD_SCHEMAS[entity];
@@ -36,6 +51,9 @@ export function mergeRecord(
   for (const field of [...immutableFields, ...mutableFields]) {
     // In a create, null selects the field's default.
     const value = current ? item.payload[field] : (item.payload[field] ?? undefined);
+    if (typeof value === 'object' && value !== null) {
+      assertNestedValueLimit(field, value);
+    }
     if (value !== undefined) {
       fields[field] = value;
     }

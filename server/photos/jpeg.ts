@@ -3,6 +3,8 @@ import { ApiError } from '@/server/http/api-error';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const MAX_MEGAPIXELS = 50;
+/** A progressive file is decoded whole, at up to 6 bytes a pixel. */
+const MAX_PROGRESSIVE_MEGAPIXELS = 13;
 const THUMBNAIL_EDGE_PX = 400;
 const THUMBNAIL_QUALITY = 75;
 /** By default sharp also fails on warnings, which the intact files of some cameras raise. */
@@ -34,13 +36,18 @@ export async function assertValidJpeg(bytes: Buffer): Promise<void> {
   if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
     rejectFile();
   }
-  const { width, height } = await sharp(bytes, { ...DECODER_OPTIONS, limitInputPixels: false })
+  const { width, height, isProgressive } = await sharp(bytes, {
+    ...DECODER_OPTIONS,
+    limitInputPixels: false,
+  })
     .metadata()
     .catch(rejectFile);
-  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
+  const maxMegapixels = isProgressive ? MAX_PROGRESSIVE_MEGAPIXELS : MAX_MEGAPIXELS;
+  if (width * height > maxMegapixels * 1_000_000) {
+    const subject = isProgressive ? 'A progressive JPEG' : 'A photo';
     throw new ApiError(
       'limit',
-      `A photo is limited to ${MAX_MEGAPIXELS} megapixels; this one is ${width} by ${height} pixels.`,
+      `${subject} is limited to ${maxMegapixels} megapixels; this one is ${width} by ${height} pixels.`,
     );
   }
   // Scaling decodes every block, which finds a truncated or corrupt file.

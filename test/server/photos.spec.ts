@@ -15,12 +15,16 @@ const test = serverTest.extend({
     provide(await seedPhoto(org.surveyor, 'asset', site.assetId)),
 });
 
-function setJpegSize(source: Buffer, width: number, height: number) {
+function setJpegSize(source: Buffer, width: number, height: number, frameMarker = 0xc0) {
   const bytes = Buffer.from(source);
-  const frameOffset = bytes.indexOf(Buffer.from([0xff, 0xc0]));
+  const frameOffset = bytes.indexOf(Buffer.from([0xff, frameMarker]));
   bytes.writeUInt16BE(height, frameOffset + 5);
   bytes.writeUInt16BE(width, frameOffset + 7);
   return bytes;
+}
+
+async function createLargeProgressiveJpeg() {
+  return setJpegSize(await sharp(jpeg).jpeg({ progressive: true }).toBuffer(), 4000, 4000, 0xc2);
 }
 
 describe('upload', () => {
@@ -119,6 +123,7 @@ describe('upload', () => {
     ['half of a JPEG', () => jpeg.subarray(0, jpeg.length / 2), 400, 'JPEG'],
     ['a JPEG without its last 20 bytes', () => jpeg.subarray(0, -20), 400, 'JPEG'],
     ['too many pixels', () => setJpegSize(jpeg, 30_000, 30_000), 413, '50 megapixels'],
+    ['too many progressive pixels', createLargeProgressiveJpeg, 413, '13 megapixels'],
     ['one byte too many', () => Buffer.concat([jpeg], MAX_PHOTO_BYTES + 1), 413, '15 MB'],
     ['twice the size limit', () => Buffer.concat([jpeg], MAX_PHOTO_BYTES * 2), 413, '15 MB'],
   ])('refuses %s', async ([, createFile, status, cause], { org, upload }) => {
