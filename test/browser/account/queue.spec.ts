@@ -7,6 +7,7 @@ import {
   openTab,
   setDevice,
   signInAndSync,
+  type Credentials,
 } from '@/test/browser/support/phone';
 import { buildSiteItem, buildUpdateItem } from '@/test/support/push-items';
 
@@ -15,6 +16,15 @@ async function editSite(page: Page, siteId: string, label: RegExp, text: string)
   await getInput(page, label).fill(text);
   await getButton(page, /^Save/).click();
   await expect(page).not.toHaveURL(/site-editor/);
+}
+
+async function switchUser(page: Page, user: Credentials) {
+  await openTab(page, 'Profile');
+  await getButton(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page).toHaveURL(/sign-in/);
+  await setDevice(page, { isOffline: false });
+  await signInAndSync(page, user);
 }
 
 test('acceptance check 12: signing out with 3 queued items shows the count', async ({
@@ -94,4 +104,24 @@ test.describe('a refused change', () => {
     await page.goto(`/office/site-editor?id=${siteId}`);
     await expect(getInput(page, /code$/i)).toHaveValue('DEN-1');
   });
+});
+
+test("the next user of a shared phone neither sees nor sends the last user's work", async ({
+  org,
+  openPhone,
+}) => {
+  const siteItem = buildSiteItem();
+  const fetchSiteName = async () => (await org.admin.pullRecord('site', siteItem.entityId)).name;
+  await org.coordinator.seedItems([siteItem]);
+  const page = await openPhone(org.coordinator);
+  await setDevice(page, { isOffline: true });
+  await editSite(page, siteItem.entityId, /name$/i, 'Renamed offline');
+
+  await switchUser(page, org.admin);
+  await openTab(page, 'Sites');
+  await expect(getText(page, 'Larimer rooftop')).toBeVisible();
+  expect(await fetchSiteName()).toBe('Larimer rooftop');
+
+  await switchUser(page, org.coordinator);
+  await expect.poll(fetchSiteName).toBe('Renamed offline');
 });
