@@ -1,4 +1,4 @@
-import { and, count, eq, inArray } from 'drizzle-orm';
+import { and, count, eq, inArray, ne } from 'drizzle-orm';
 import type { EntityName } from '@/domain/records/entity-name';
 import type { Db } from '@/services/database/local-database';
 import { outbox } from '@/services/database/local-tables';
@@ -19,6 +19,12 @@ import {
 
 const MAX_LISTED_ITEM_COUNT = 200;
 
+/** A notification's read mark syncs like any item, but losing it loses no work. */
+const IS_PENDING_WORK = and(
+  inArray(outbox.state, PENDING_STATES),
+  ne(outbox.entity, 'notification'),
+);
+
 export type QueueCounts = {
   /** Outbox items and photo files. A photo counts once, until the server has both record and file. */
   readonly pendingCount: number;
@@ -36,10 +42,7 @@ export type QueueContent = {
 export type RecordSyncState = 'synced' | 'queued' | 'attention';
 
 export async function countQueue(db: Db): Promise<QueueCounts> {
-  const [items] = await db
-    .select({ count: count() })
-    .from(outbox)
-    .where(inArray(outbox.state, PENDING_STATES));
+  const [items] = await db.select({ count: count() }).from(outbox).where(IS_PENDING_WORK);
   return {
     pendingCount: (items?.count ?? 0) + (await countReadyUploads(db)),
     attentionCount: (await listAttentionEntries(db)).length + (await listRefusedUploads(db)).length,
@@ -50,7 +53,7 @@ export async function readQueue(db: Db): Promise<QueueContent> {
   const items = await db
     .select()
     .from(outbox)
-    .where(inArray(outbox.state, PENDING_STATES))
+    .where(IS_PENDING_WORK)
     .orderBy(outbox.sequence)
     .limit(MAX_LISTED_ITEM_COUNT);
   return {
