@@ -28,18 +28,26 @@ export async function seedEquipment({
     }),
   );
   await crew.pushWrites(writes, date);
-  return writes.map(({ entityId }) => entityId);
+  const assetIds = writes.map(({ entityId }) => entityId);
+  const [radioId] = assetIds;
+  if (radioId) {
+    await crew.addPhoto(
+      { parentType: 'asset', parentId: radioId, category: 'mount', ...position },
+      date,
+    );
+  }
+  return assetIds;
 }
 
 export function seedAudit(
-  { jobId, crew, date }: Visit,
+  { siteIndex, jobId, crew, date }: Visit,
   assetIds: readonly string[],
 ): Promise<void> {
   const writes = assetIds.map((assetId, index) =>
     buildCreate('jobAsset', randomUUID(), {
       jobId,
       assetId,
-      action: index === 1 ? 'missing' : 'confirmed',
+      action: index === 1 && siteIndex < 16 ? 'missing' : 'confirmed',
     }),
   );
   return crew.pushWrites(writes, date);
@@ -69,9 +77,9 @@ export async function seedInstall({
         band: '5',
         channel: 44,
         mac: `00:00:5E:00:53:${10 + siteIndex}`,
-        signalDbm: -54,
-        downMbps: 412,
-        upMbps: 38,
+        signalDbm: -48 - (siteIndex % 11),
+        downMbps: 380 + siteIndex * 7,
+        upMbps: 30 + (siteIndex % 9),
       }),
       buildCreate('jobAsset', randomUUID(), { jobId, assetId, action: 'added' }),
     ],

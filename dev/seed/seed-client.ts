@@ -6,7 +6,7 @@ import type { Photo } from '@/domain/records/photo';
 import type { Changes, LoginResponse, PullResponse, PushResponse } from '@/domain/sync/protocol';
 import { buildCreate, type Write } from '@/domain/sync/write';
 
-type PhotoFields = Pick<Photo, 'parentType' | 'parentId'> & Partial<Photo>;
+type PhotoFields = Pick<Photo, 'parentType' | 'parentId' | 'category'> & Partial<Photo>;
 
 /** A signed-in user who writes through the server's public API. */
 export type SeedClient = {
@@ -39,7 +39,7 @@ export async function createSeedClient(serverUrl: string, email: string): Promis
     const photoId = randomUUID();
     const { parentType, parentId } = fields;
     photoCount += 1;
-    const file = await drawPhoto(photoCount);
+    const file = await drawPhoto(fields.category, photoCount);
     const form = new FormData();
     for (const [name, value] of Object.entries({ photoId, parentType, parentId })) {
       form.append(name, value);

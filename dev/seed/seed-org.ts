@@ -1,8 +1,10 @@
 import { SEED_ACCOUNTS, SEED_PASSWORD, type AccountName } from '@/dev/seed/accounts';
 import { createSeedClient, type SeedClient } from '@/dev/seed/seed-client';
+import { backdateNotifications } from '@/dev/seed/seed-notifications';
 import { seedSite } from '@/dev/seed/seed-site';
 import { SEED_SITES } from '@/dev/seed/sites';
 import { JOB_TYPES, isSurveyJobType, type JobStatus } from '@/domain/records/job';
+import { buildUpdate } from '@/domain/sync/write';
 import { addUser } from '@/server/accounts/add-user';
 import { createOrg } from '@/server/accounts/create-org';
 import { openDatabase } from '@/server/database/connection';
@@ -22,21 +24,7 @@ const STATUS_SEQUENCE: readonly JobStatus[] = [
 ];
 const FIRST_SURVEYOR_SITE_COUNT = 24;
 
-async function createAccounts(databaseUrl: string): Promise<void> {
-  const database = openDatabase(databaseUrl, 2);
-  try {
-    const org = await createOrg(database, 'Front Range Wireless');
-    for (const account of Object.values(SEED_ACCOUNTS)) {
-      await addUser(database, { ...account, orgId: org.id, password: SEED_PASSWORD });
-    }
-  } finally {
-    await database.$client.end();
-  }
-}
-
-/** Fills the empty database of a running server with a sample org. */
-export async function seedOrg(serverUrl: string, databaseUrl: string): Promise<void> {
-  await createAccounts(databaseUrl);
+async function seedSites(serverUrl: string): Promise<void> {
   const signIn = (name: AccountName): Promise<SeedClient> =>
     createSeedClient(serverUrl, SEED_ACCOUNTS[name].email);
   const coordinator = await signIn('coordinator');
@@ -57,5 +45,22 @@ export async function seedOrg(serverUrl: string, databaseUrl: string): Promise<v
       coordinator,
       crew: isSurveyJobType(type) ? surveyor : installer,
     });
+  }
+}
+
+/** Fills the empty database of a running server with a sample org. */
+export async function seedOrg(serverUrl: string, databaseUrl: string): Promise<void> {
+  const database = openDatabase(databaseUrl, 2);
+  try {
+    const org = await createOrg(database, 'Front Range Wireless');
+    for (const account of Object.values(SEED_ACCOUNTS)) {
+      await addUser(database, { ...account, orgId: org.id, password: SEED_PASSWORD });
+    }
+    const admin = await createSeedClient(serverUrl, SEED_ACCOUNTS.admin.email);
+    await admin.pushWrites([buildUpdate('org', org, { sasUserId: 'front-range' })], new Date());
+    await seedSites(serverUrl);
+    await backdateNotifications(database, org.id);
+  } finally {
+    await database.$client.end();
   }
 }

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { startOfDay } from 'date-fns/startOfDay';
 import { seedAudit, seedEquipment, seedInstall } from '@/dev/seed/seed-assets';
 import type { SeedClient } from '@/dev/seed/seed-client';
 import { seedSurvey } from '@/dev/seed/seed-survey';
 import type { SeedSite } from '@/dev/seed/sites';
+import { JOB_NOTES, RETURN_NOTES, THREADS } from '@/dev/seed/texts';
 import type { Visit } from '@/dev/seed/visit';
 import { offsetPoint, type Point } from '@/domain/geo/point';
 import { PRIMARY_LABEL } from '@/domain/records/candidate';
@@ -26,6 +29,29 @@ function toPlannedFields({ lat, lng }: Point): { plannedLat: number; plannedLng:
   return { plannedLat: lat, plannedLng: lng };
 }
 
+/** A working hour of a past day. Approved jobs are spread over the last weeks. */
+function getVisitDate(status: JobStatus, siteIndex: number): Date {
+  const daysAgoByStatus: Partial<Record<JobStatus, number>> = {
+    returned: 2,
+    approved: siteIndex - 13,
+  };
+  const day = startOfDay(addDays(new Date(), -(daysAgoByStatus[status] ?? 1)));
+  return addMinutes(day, 9 * 60 + ((siteIndex * 67) % 420));
+}
+
+async function seedThread(
+  { siteIndex, siteId, crew, date }: Visit,
+  coordinator: SeedClient,
+): Promise<void> {
+  for (const [index, text] of (THREADS[siteIndex] ?? []).entries()) {
+    const author = index % 2 === 0 ? coordinator : crew;
+    await author.pushWrites(
+      [buildCreate('message', randomUUID(), { siteId, text })],
+      addMinutes(date, index * 7 - 40),
+    );
+  }
+}
+
 async function assignJob({
   site,
   siteIndex,
@@ -35,9 +61,9 @@ async function assignJob({
   crew,
 }: SitePlan): Promise<Visit> {
   const [siteId, candidateId, jobId] = [randomUUID(), randomUUID(), randomUUID()];
-  const date = addDays(new Date(), status === 'approved' ? 14 - siteIndex : -2);
-  const dueDate = toCalendarDate(addDays(date, (siteIndex * 5) % 14));
-  const notes = siteIndex % 3 === 0 ? 'Call the site contact 30 minutes before arriving.' : '';
+  const date = getVisitDate(status, siteIndex);
+  const dueDate = toCalendarDate(addDays(date, (siteIndex * 5) % 12));
+  const notes = siteIndex % 3 === 0 ? JOB_NOTES[type] : '';
   await coordinator.pushWrites(
     [
       buildCreate('site', siteId, {
@@ -58,13 +84,7 @@ async function assignJob({
   if (siteIndex % 4 === 0) {
     const alternate = { siteId, label: 'A', ...toPlannedFields(offsetPoint(site.point, 70, -45)) };
     await coordinator.pushWrites(
-      [
-        buildCreate('candidate', randomUUID(), { ...alternate, kind: 'alternate' }),
-        buildCreate('message', randomUUID(), {
-          siteId,
-          text: 'Try alternate A if the roof hatch is locked.',
-        }),
-      ],
+      [buildCreate('candidate', randomUUID(), { ...alternate, kind: 'alternate' })],
       addDays(date, -1),
     );
   }
@@ -84,6 +104,7 @@ export async function seedSite(plan: SitePlan): Promise<void> {
   const { site, type, status, template, coordinator, crew } = plan;
   const visit = await assignJob(plan);
   const { jobId, date } = visit;
+  await seedThread(visit, coordinator);
   const assetIds = type === 'asset_audit' ? await seedEquipment(visit) : [];
   if (status === 'cancelled') {
     await coordinator.pushWrites(
@@ -108,16 +129,15 @@ export async function seedSite(plan: SitePlan): Promise<void> {
   }
   await seedAudit(visit, assetIds);
   const location =
-    visit.siteIndex % 3 === 0
+    visit.siteIndex % 12 === 0
       ? {
           ...offsetPoint(site.point, 260, 0),
-          overrideReason: 'No safe parking; submitted from the truck.',
+          overrideReason: 'The lot was closing, so I submitted from the truck.',
         }
       : visit.position;
   await crew.pushWrites([buildJobMove(jobId, 'submitted', { gpsAccuracyM: 5, ...location })], date);
   if (status !== 'submitted') {
-    const reviewNote =
-      status === 'returned' ? 'The mount is hard to see. Please take a closer photo.' : null;
+    const reviewNote = status === 'returned' ? RETURN_NOTES[type] : null;
     await coordinator.pushWrites([buildJobMove(jobId, status, { reviewNote })], addDays(date, 1));
   }
 }

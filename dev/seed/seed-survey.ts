@@ -4,12 +4,21 @@ import type { FormTemplate } from '@/domain/records/form-template';
 import type { Answers } from '@/domain/records/survey-response';
 import { buildCreate } from '@/domain/sync/write';
 
+function hasLowSpan(siteIndex: number): boolean {
+  return siteIndex % 8 === 5;
+}
+
 function buildAnswers(siteIndex: number): Answers {
   return {
+    address: `${1200 + siteIndex * 115} W ${17 + (siteIndex % 4)}th Ave`,
+    owner: 'Front Range Holdings',
     accessMethod: 'bucket_truck',
     trafficControl: false,
     accessNotes: 'Gate code at the front desk. Park on the north side.',
-    structureType: 'rooftop',
+    structureType: siteIndex % 3 === 0 ? 'pole' : 'tower',
+    structureHeight: 12 + (siteIndex % 7),
+    heightType: 'AGL',
+    antennaModel: 'ANT-65-17',
     indoorDeployment: false,
     antennaHeight: 6.1 + (siteIndex % 5) * 0.5,
     cbsdCategory: 'B',
@@ -32,12 +41,11 @@ function buildAnswers(siteIndex: number): Answers {
     poleOwner: 'City Power',
     poleCondition: 'sound',
     attachmentHeight: 6.1,
-    midSpanHeight: 4.4,
+    midSpanHeight: hasLowSpan(siteIndex) ? 4.4 : 5.3,
     surfaceCrossed: 'road',
     isBonded: true,
-    needsMakeReady: true,
+    needsMakeReady: hasLowSpan(siteIndex),
     nodeId: `N-${110 + siteIndex}`,
-    verdict: 'viable',
   };
 }
 
@@ -74,35 +82,43 @@ export async function seedSurvey(
     date,
   );
 
-  if (template.type === 'hmno_survey') {
+  if (hasLowSpan(siteIndex)) {
+    const violationId = randomUUID();
     await crew.pushWrites(
       [
-        buildCreate('violation', randomUUID(), {
+        buildCreate('violation', violationId, {
           siteId,
           candidateId,
           category: 'clearance',
-          severity: siteIndex % 3 === 0 ? 'high' : 'medium',
+          severity: siteIndex % 3 === 0 ? 'medium' : 'high',
           reference: `Pole ${values.poleTag}`,
           description: 'Mid-span is 4.4 m over the road; 4.72 m is required.',
         }),
       ],
       date,
     );
+    await crew.addPhoto(
+      { parentType: 'violation', parentId: violationId, category: 'overview', ...position },
+      date,
+    );
   }
+  const addPhoto = (category: 'overview' | 'mount'): Promise<string> =>
+    crew.addPhoto(
+      {
+        parentType: 'survey',
+        parentId: surveyId,
+        fieldKey: `${category}Photo`,
+        category,
+        ...position,
+      },
+      date,
+    );
+  values.overviewPhoto = [await addPhoto('overview')];
   if (!isSubmitted) {
     return;
   }
-  for (const [fieldKey, category] of [
-    ['overviewPhoto', 'overview'],
-    ['mountPhoto', 'mount'],
-  ] as const) {
-    values[fieldKey] = [
-      await crew.addPhoto(
-        { parentType: 'survey', parentId: surveyId, fieldKey, category, ...position },
-        date,
-      ),
-    ];
-  }
+  values.mountPhoto = [await addPhoto('mount')];
+  values.verdict = 'viable';
   const payload = { status: 'submitted', values, ...position, gpsAccuracyM: 4 };
   await crew.pushWrites(
     [{ entity: 'surveyResponse', entityId: surveyId, op: 'update', payload }],
