@@ -1,9 +1,8 @@
 import { pendingPhotosSchema, type PendingPhoto } from '@/domain/photos/pending-photo';
 import {
-  SEVERITIES,
-  VIOLATION_CATEGORIES,
   violationSchema,
   type Severity,
+  type Violation,
   type ViolationCategory,
 } from '@/domain/records/violation';
 
@@ -16,22 +15,17 @@ export type ViolationFormValues = {
   readonly photos: readonly PendingPhoto[];
 };
 
-/** A saved violation, or unvalidated route parameters. */
-export type ViolationPrefill = Partial<
-  Record<Exclude<keyof ViolationFormValues, 'photos'>, string | null>
->;
-
 export const violationFormSchema = violationSchema
   .pick({ candidateId: true, category: true, severity: true, reference: true, description: true })
   .extend({ photos: pendingPhotosSchema });
 
-export function toViolationFormValues(prefill: ViolationPrefill): ViolationFormValues {
+export function toViolationFormValues(violation: Violation | null): ViolationFormValues {
   return {
-    candidateId: prefill.candidateId || null,
-    category: VIOLATION_CATEGORIES.find((category) => category === prefill.category) ?? null,
-    severity: SEVERITIES.find((severity) => severity === prefill.severity) ?? null,
-    reference: prefill.reference ?? '',
-    description: prefill.description ?? '',
+    candidateId: violation?.candidateId ?? null,
+    category: violation?.category ?? null,
+    severity: violation?.severity ?? null,
+    reference: violation?.reference ?? '',
+    description: violation?.description ?? '',
     photos: [],
   };
 }

@@ -5,10 +5,13 @@ import { Button } from '@/components/Button/Button';
 import { Banner } from '@/components/Status/Banner';
 import type { Shortfall } from '@/domain/make-ready/check-clearances';
 import { CLEARANCES } from '@/domain/make-ready/clearances';
+import { buildCreate } from '@/domain/sync/write';
 import { useClearanceText } from '@/hooks/survey/useClearanceText';
 import { useFormScope } from '@/hooks/survey/useFormScope';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useSession } from '@/hooks/useSession';
 import { findViolationId } from '@/services/queries/surveys';
+import { showSuccessToast } from '@/store/toasts';
 
 type ShortfallProps = { readonly shortfall: Shortfall };
 
@@ -17,8 +20,9 @@ function ViolationButton({
   siteId,
   candidateId,
 }: ShortfallProps & { readonly siteId: string; readonly candidateId: string }): ReactElement {
-  const { t } = useTranslation('survey');
+  const { t } = useTranslation(['survey', 'violations']);
   const router = useRouter();
+  const { store } = useSession();
   const { form } = useFormScope();
   const { getClearanceLabel, describeShortfall } = useClearanceText();
   const label = getClearanceLabel(shortfall.key);
@@ -28,14 +32,16 @@ function ViolationButton({
     query: (db) => findViolationId(db, { siteId, candidateId }, label),
   });
 
-  function openViolationEditor(): void {
+  async function logViolation(): Promise<void> {
     const { category, severity } = CLEARANCES[shortfall.key];
     const reference = String(form.state.getState().draft.values.poleTag ?? '');
     const description = `${label}. ${describeShortfall(shortfall)}`;
-    router.navigate({
-      pathname: '/violation/edit',
-      params: { siteId, candidateId, category, severity, reference, description },
-    });
+    const fields = { siteId, candidateId, category, severity, reference, description };
+    // A second tap can arrive before the query above is refetched.
+    if (!(await findViolationId(store.db, fields, label))) {
+      await store.save([buildCreate('violation', store.createId(), fields)]);
+    }
+    showSuccessToast(t('violations:saved'));
   }
 
   return violationId ? (
@@ -50,7 +56,7 @@ function ViolationButton({
       variant="secondary"
       icon="flag-outline"
       label={t('shortfall.log')}
-      onPress={openViolationEditor}
+      onPress={logViolation}
     />
   );
 }

@@ -115,7 +115,6 @@ test('a broken clearance is shown at once and logged as a violation', async ({
   await getInput(page, 'Mid-span height').fill(`15' 2"`);
   await expect(getText(page, shortfallText)).toBeVisible();
   await getButton(page, 'Log violation').click();
-  await getButton(page, 'Save').click();
 
   await expect(getButton(page, 'View logged violation')).toBeVisible();
   await expect
