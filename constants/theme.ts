@@ -75,7 +75,7 @@ export const FIXED_COLORS = {
   scrim: 'rgba(0, 0, 0, 0.65)',
   highlight: 'rgba(255, 255, 255, 0.12)',
   badge: '#DC2626',
-  signInCard: '#27272A',
+  darkSurface: '#27272A',
   signInGradient: ['#000000', '#18181B'],
   bannerGradient: ['#0B6BC2', '#0E5CAB', '#0A2E55'],
 } as const;

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameYear } from 'date-fns/isSameYear';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
@@ -7,10 +8,14 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@/hooks/useSession';
 
 const MINUTE_MS = 60_000;
+const ENGLISH = { locale: enUS, monthDayPattern: 'MMM d' };
+const SPANISH = { locale: es, monthDayPattern: 'd MMM' };
 
 type DateFormat = {
   /** Takes a calendar date or an instant. A calendar date is the same day in every time zone. */
   readonly formatCalendarDate: (date: string) => string;
+  /** Like `formatCalendarDate`, but omits the current year. */
+  readonly formatShortDate: (date: string) => string;
   readonly formatDateTime: (instant: string) => string;
   readonly formatTime: (instant: string) => string;
   readonly formatTimeAgo: (instant: string) => string;
@@ -19,7 +24,12 @@ type DateFormat = {
 export function useDateFormat(): DateFormat {
   const { t, i18n } = useTranslation();
   const { store } = useSession();
-  const locale = i18n.resolvedLanguage === 'es' ? es : enUS;
+  const { locale, monthDayPattern } = i18n.resolvedLanguage === 'es' ? SPANISH : ENGLISH;
+
+  function formatShortDate(date: string): string {
+    const day = parseISO(date);
+    return format(day, isSameYear(day, store.getNow()) ? monthDayPattern : 'PP', { locale });
+  }
 
   function formatTimeAgo(instant: string): string {
     const now = store.getNow();
@@ -31,6 +41,7 @@ export function useDateFormat(): DateFormat {
   return {
     // parseISO reads a date without a time as local midnight; `new Date` would read it as UTC.
     formatCalendarDate: (date) => format(parseISO(date), 'PP', { locale }),
+    formatShortDate,
     formatDateTime: (instant) => format(instant, 'PP, p', { locale }),
     formatTime: (instant) => format(instant, 'p', { locale }),
     formatTimeAgo,

@@ -7,7 +7,9 @@ import { Avatar } from '@/components/Status/Avatar';
 import { ASSET_TYPE_ICONS } from '@/constants/appearances';
 import { formatAssetName } from '@/domain/assets/asset-name';
 import type { Asset } from '@/domain/records/asset';
+import { formatLength } from '@/domain/units/length';
 import { useAssetLinks } from '@/hooks/assets/useAssetLinks';
+import { useUnits } from '@/hooks/useUnits';
 
 type AssetRowProps = {
   readonly asset: Asset;
@@ -20,10 +22,17 @@ type AssetRowProps = {
 export function AssetRow({ asset, jobId, siteName, children }: AssetRowProps): ReactElement {
   const { t } = useTranslation('labels');
   const { openAsset } = useAssetLinks({ jobId });
+  const units = useUnits();
+  const heightM = asset.deviceHeightM ?? asset.mountHeightM;
+  const details = [
+    t(`assetType.${asset.type}`),
+    heightM !== null && formatLength(heightM, units),
+    siteName,
+  ];
   return (
     <ListRow
       title={formatAssetName(asset)}
-      subtitle={[t(`assetType.${asset.type}`), siteName].filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ')}
       leading={<Avatar icon={ASSET_TYPE_ICONS[asset.type]} />}
       onPress={() => openAsset(asset.id)}
     >

@@ -1,12 +1,8 @@
-import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssetRow } from '@/components/Asset/AssetRow';
-import { Button } from '@/components/Button/Button';
-import { ButtonRow } from '@/components/Button/ButtonRow';
 import { Divider } from '@/components/Card/Divider';
 import { SwitchRow } from '@/components/Card/SwitchRow';
-import { ListControls } from '@/components/List/ListControls';
 import { RowList } from '@/components/List/RowList';
 import { EmptyState } from '@/components/State/EmptyState';
 import { QueryView } from '@/components/State/QueryView';
@@ -17,7 +13,6 @@ type SiteAssetsProps = { readonly siteId: string; readonly jobId?: string };
 
 export function SiteAssets({ siteId, jobId }: SiteAssetsProps): ReactElement {
   const { t } = useTranslation('assets');
-  const router = useRouter();
   const [showsDecommissioned, setShowsDecommissioned] = useState(false);
   const query = useLocalQuery({
     key: ['siteAssets', siteId],
@@ -28,51 +23,33 @@ export function SiteAssets({ siteId, jobId }: SiteAssetsProps): ReactElement {
   const currentAssets = allAssets.filter(({ status }) => status !== 'decommissioned');
   const decommissionedAssets = allAssets.filter(({ status }) => status === 'decommissioned');
   return (
-    <>
-      <ListControls>
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            icon="barcode-outline"
-            label={t('list.scan')}
-            onPress={() => router.navigate({ pathname: '/asset/scan', params: { siteId, jobId } })}
-          />
-          <Button
-            variant="secondary"
-            icon="add"
-            label={t('list.add')}
-            onPress={() => router.navigate({ pathname: '/asset/edit', params: { siteId, jobId } })}
-          />
-        </ButtonRow>
-      </ListControls>
-      <QueryView query={query}>
-        {() => (
-          <RowList
-            data={showsDecommissioned ? [...decommissionedAssets, ...currentAssets] : currentAssets}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <AssetRow asset={item} jobId={jobId} />}
-            ListHeaderComponent={
-              decommissionedAssets.length === 0 ? null : (
-                <>
-                  <SwitchRow
-                    label={t('list.showDecommissioned', { total: decommissionedAssets.length })}
-                    value={showsDecommissioned}
-                    onChange={setShowsDecommissioned}
-                  />
-                  <Divider />
-                </>
-              )
-            }
-            ListEmptyComponent={
-              <EmptyState
-                icon="cube-outline"
-                title={t('list.empty.title')}
-                message={t('list.empty.message')}
-              />
-            }
-          />
-        )}
-      </QueryView>
-    </>
+    <QueryView query={query}>
+      {() => (
+        <RowList
+          data={showsDecommissioned ? [...decommissionedAssets, ...currentAssets] : currentAssets}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <AssetRow asset={item} jobId={jobId} />}
+          ListHeaderComponent={
+            decommissionedAssets.length === 0 ? null : (
+              <>
+                <SwitchRow
+                  label={t('list.showDecommissioned', { total: decommissionedAssets.length })}
+                  value={showsDecommissioned}
+                  onChange={setShowsDecommissioned}
+                />
+                <Divider />
+              </>
+            )
+          }
+          ListEmptyComponent={
+            <EmptyState
+              icon="cube-outline"
+              title={t('list.empty.title')}
+              message={t('list.empty.message')}
+            />
+          }
+        />
+      )}
+    </QueryView>
   );
 }

@@ -13,6 +13,7 @@ const LABEL_COLORS = {
   primary: 'onInk',
   accent: 'onFill',
   secondary: 'ink',
+  tinted: 'accent',
   destructive: 'error',
   link: 'accent',
 } satisfies Record<string, ColorName>;
@@ -78,6 +79,11 @@ const useStyles = createStyles((colors) => ({
   primary: { backgroundColor: colors.ink },
   accent: { backgroundColor: FILLS.blue },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
+  tinted: {
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.input,
+    backgroundColor: colors.accentTint,
+  },
   destructive: { backgroundColor: colors.errorTint, borderWidth: 1, borderColor: colors.error },
   link: { paddingHorizontal: SPACING.sm, gap: SPACING.xs },
 }));

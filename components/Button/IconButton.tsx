@@ -8,17 +8,19 @@ import { FILLS, FLOATING_SHADOW, RADII, TOUCH_TARGET, type ColorName } from '@/c
 import { createStyles } from '@/hooks/theme/createStyles';
 import { useAction, type Action } from '@/hooks/useAction';
 
-const ICON_COLORS = { plain: 'ink', tinted: 'accent', floating: 'ink' } satisfies Record<
-  string,
-  ColorName
->;
+const ICON_COLORS = {
+  plain: 'ink',
+  tinted: 'accent',
+  card: 'ink',
+  floating: 'ink',
+} satisfies Record<string, ColorName>;
 
 type IconButtonProps = {
   readonly icon: IconName;
   /** The accessible name. */
   readonly label: string;
   readonly onPress: Action;
-  /** `tinted` stands beside an input; `floating` is the round button over a map or camera. */
+  /** `tinted` stands beside an input, `card` on the page, and `floating` over a map or camera. */
   readonly variant?: keyof typeof ICON_COLORS;
   readonly isActive?: boolean;
   readonly isDisabled?: boolean;
@@ -60,6 +62,7 @@ const useStyles = createStyles((colors) => ({
   },
   plain: { borderRadius: RADII.round },
   tinted: { borderRadius: RADII.input, backgroundColor: colors.accentTint },
+  card: { borderRadius: RADII.card, backgroundColor: colors.card },
   floating: { borderRadius: RADII.round, backgroundColor: colors.card, boxShadow: FLOATING_SHADOW },
   active: { backgroundColor: FILLS.blue },
   badge: { position: 'absolute', top: 4, right: 2 },

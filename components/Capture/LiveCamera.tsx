@@ -6,7 +6,7 @@ import { IconButton } from '@/components/Button/IconButton';
 import { Viewfinder } from '@/components/Capture/Viewfinder';
 import { PermissionBlocked } from '@/components/Permission/PermissionBlocked';
 import { Banner } from '@/components/Status/Banner';
-import { SPACING } from '@/constants/theme';
+import { FIXED_COLORS, RADII, SPACING } from '@/constants/theme';
 import { useDevice } from '@/hooks/useDevice';
 import { usePermission } from '@/hooks/usePermission';
 import type { CameraPreviewProps } from '@/services/device/camera';
@@ -34,14 +34,14 @@ export function LiveCamera({
 
   if (permissionStatus === 'denied') {
     return (
-      <ScrollView>
+      <ScrollView style={styles.emptyFrame} contentContainerStyle={styles.notice}>
         <PermissionBlocked permission="camera" />
       </ScrollView>
     );
   }
   if (hasFailed) {
     return (
-      <ScrollView>
+      <ScrollView style={styles.emptyFrame} contentContainerStyle={styles.notice}>
         <Banner tone="error" title={t('scan.failed.title')} message={failureMessage}>
           <Button
             variant="secondary"
@@ -76,5 +76,7 @@ export function LiveCamera({
 }
 
 const styles = StyleSheet.create({
+  emptyFrame: { borderRadius: RADII.banner, backgroundColor: FIXED_COLORS.darkSurface },
+  notice: { flexGrow: 1, justifyContent: 'center', padding: SPACING.lg },
   torch: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
 });

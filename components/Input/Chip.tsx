@@ -14,14 +14,20 @@ type ChipProps = {
 
 export function Chip({ label, onPress, role = 'button', isSelected }: ChipProps): ReactElement {
   const styles = useStyles();
+  const isSuggestion = role === 'button';
+  const restingColor = isSuggestion ? 'accent' : 'ink';
   return (
     <Touchable
       role={role}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSuggestion && styles.suggestion, isSelected && styles.selected]}
     >
-      <AppText variant="bodyStrong" color={isSelected ? 'onFill' : 'ink'}>
+      <AppText
+        variant="bodyStrong"
+        color={isSelected ? 'onFill' : restingColor}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -30,16 +36,23 @@ export function Chip({ label, onPress, role = 'button', isSelected }: ChipProps)
 
 const useStyles = createStyles((colors) => ({
   chip: {
-    minWidth: 64,
+    minWidth: TOUCH_TARGET,
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    padding: SPACING.sm,
     borderRadius: RADII.input,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.input,
+  },
+  label: { textAlign: 'center' },
+  suggestion: {
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.round,
+    borderWidth: 0,
+    backgroundColor: colors.accentTint,
   },
   selected: { borderColor: FILLS.blue, backgroundColor: FILLS.blue },
 }));

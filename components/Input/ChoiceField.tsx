@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Input/Chip';
 import { Field, type FieldProps } from '@/components/Input/Field';
-import { WrapRow } from '@/components/Layout/WrapRow';
+import { SPACING } from '@/constants/theme';
+import { getColumnCount } from '@/utils/get-column-count';
+
+/** Just under 100, so that rounding cannot wrap the last cell of a row. */
+const ROW_WIDTH_PERCENT = 99.9;
 
 type ChoiceFieldProps<Value> = FieldProps & {
   readonly options: readonly { readonly value: Value; readonly label: string }[];
@@ -19,22 +24,31 @@ export function ChoiceField<Value extends string | number | boolean>({
   onClear,
   ...fieldProps
 }: ChoiceFieldProps<Value>): ReactElement {
+  const columnCount = getColumnCount(options.map(({ label }) => label));
+  // A minimum, so that a long label or large text widens its cell instead of breaking a word.
+  const minWidth = `${ROW_WIDTH_PERCENT / columnCount}%` as const;
   return (
     <Field {...fieldProps}>
-      <WrapRow role="radiogroup" aria-label={fieldProps.label}>
+      <View role="radiogroup" aria-label={fieldProps.label} style={styles.grid}>
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
-            <Chip
-              key={String(option.value)}
-              role="radio"
-              label={option.label}
-              isSelected={isSelected}
-              onPress={isSelected && onClear ? onClear : () => onChange(option.value)}
-            />
+            <View key={String(option.value)} style={[styles.cell, { minWidth }]}>
+              <Chip
+                role="radio"
+                label={option.label}
+                isSelected={isSelected}
+                onPress={isSelected && onClear ? onClear : () => onChange(option.value)}
+              />
+            </View>
           );
         })}
-      </WrapRow>
+      </View>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { flexGrow: 1, maxWidth: '100%', padding: SPACING.xs },
+});

@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/useToday';
 export function DueDateMark({ job }: { readonly job: Job }): ReactElement {
   const { t } = useTranslation('jobs');
   const today = useToday();
-  const date = useDateFormat().formatCalendarDate(job.dueDate);
+  const date = useDateFormat().formatShortDate(job.dueDate);
   if (isOverdue(job, today)) {
     return (
       <AppText variant="captionStrong" color="error">
@@ -17,9 +17,12 @@ export function DueDateMark({ job }: { readonly job: Job }): ReactElement {
       </AppText>
     );
   }
+  if (job.dueDate === today) {
+    return <AppText variant="captionStrong">{t('due.today')}</AppText>;
+  }
   return (
     <AppText variant="caption" color="secondary">
-      {job.dueDate === today ? t('due.today') : t('due.date', { date })}
+      {t('due.date', { date })}
     </AppText>
   );
 }

@@ -34,7 +34,7 @@ export function PinSymbol({
       </View>
       {extraCount > 0 && (
         <View style={styles.badge}>
-          <AppText variant="tag" color="onFill" allowFontScaling={false}>
+          <AppText variant="tag" allowFontScaling={false} style={styles.count}>
             +{Math.min(extraCount, MAX_SHOWN_EXTRA_COUNT)}
           </AppText>
         </View>
@@ -58,10 +58,11 @@ const styles = StyleSheet.create({
   violation: { width: 26, height: 26, borderRadius: SPACING.xs, transform: [{ rotate: '45deg' }] },
   badge: {
     position: 'absolute',
-    top: 0,
+    top: 2,
     right: 0,
     paddingHorizontal: 3,
     borderRadius: RADII.round,
-    backgroundColor: FIXED_COLORS.black,
+    backgroundColor: FIXED_COLORS.white,
   },
+  count: { fontSize: 11, lineHeight: 14, color: FILLS.slate },
 });

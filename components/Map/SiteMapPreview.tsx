@@ -10,8 +10,8 @@ import { fitRegion } from '@/domain/map/viewport';
 import type { Site } from '@/domain/records/site';
 import { useSiteOverlay, type SiteOverlay } from '@/hooks/map/useSiteOverlay';
 
-const HEIGHT = 200;
-const PADDING_FACTOR = 1.3;
+const HEIGHT = 168;
+const PADDING_FACTOR = 1.15;
 
 type SiteMapPreviewProps = { readonly site: Site; readonly submitPosition?: Point | null };
 

@@ -61,6 +61,8 @@ export function buildSiteMarkers(
   return pins.map((pin) =>
     buildPinMarker(pin.id, pin, t(`pin.${pin.layer}`, { name }), {
       ...getPinAppearance(pin),
+      // Grey would mean that the site has no job.
+      ...(pin.layer === 'site' && { fill: 'blue' }),
       layer: pin.layer,
     }),
   );

@@ -35,8 +35,13 @@ export function StackHeader({ title, subtitle, actions }: HeaderProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
-  titles: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 6,
+  },
+  titles: { flex: 1, paddingVertical: SPACING.xs },
   title: { textAlign: 'center' },
   actions: { minWidth: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
 });

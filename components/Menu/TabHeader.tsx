@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: SPACING.xs,
+    paddingVertical: 6,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },

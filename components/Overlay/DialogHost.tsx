@@ -14,12 +14,13 @@ import { createStyles } from '@/hooks/theme/createStyles';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useDialogStore, type DialogRequest } from '@/store/dialog-store';
 
-function DialogCard({ request }: { readonly request: DialogRequest }): ReactElement {
+function Dialog({ request }: { readonly request: DialogRequest }): ReactElement {
   const { title, message, confirmLabel, cancelLabel, isDestructive, input, respond } = request;
   const { t } = useTranslation();
   const { describeProblems } = useErrorText();
   const styles = useStyles();
-  const [text, setText] = useState(input?.initialText ?? '');
+  const initialText = input?.initialText ?? '';
+  const [text, setText] = useState(initialText);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
   function findError(minLength: number): string | null {
@@ -31,6 +32,13 @@ function DialogCard({ request }: { readonly request: DialogRequest }): ReactElem
   }
   const error = input ? findError(input.minLength ?? 1) : null;
 
+  /** Only the Cancel button drops typed text. */
+  function handleBack(): void {
+    if (text === initialText) {
+      respond(null);
+    }
+  }
+
   function handleConfirm(): void {
     setHasSubmitted(true);
     if (!error) {
@@ -39,61 +47,55 @@ function DialogCard({ request }: { readonly request: DialogRequest }): ReactElem
   }
 
   return (
-    <Card style={styles.card}>
-      <AppText role="heading" variant="title">
-        {title}
-      </AppText>
-      {!!message && <AppText color="secondary">{message}</AppText>}
-      {input && (
-        <TextField
-          autoFocus
-          multiline
-          isRequired
-          label={input.label}
-          value={text}
-          onChange={setText}
-          error={hasSubmitted ? error : null}
-        />
-      )}
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={cancelLabel ?? t('cancel')}
-          onPress={() => respond(null)}
-        />
-        <Button
-          variant={isDestructive ? 'destructive' : 'primary'}
-          label={confirmLabel}
-          onPress={handleConfirm}
-        />
-      </ButtonRow>
-    </Card>
-  );
-}
-
-/** Shows the dialogs of `confirmAction` and `promptForText`. */
-export function DialogHost(): ReactElement | null {
-  const styles = useStyles();
-  const request = useDialogStore(({ requests }) => requests[0]);
-  if (!request) {
-    return null;
-  }
-  return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      aria-label={request.title}
-      onRequestClose={() => request.respond(null)}
+      aria-label={title}
+      onRequestClose={handleBack}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <DialogCard key={request.id} request={request} />
+          <Card style={styles.card}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {!!message && <AppText color="secondary">{message}</AppText>}
+            {input && (
+              <TextField
+                autoFocus
+                multiline
+                isRequired
+                label={input.label}
+                value={text}
+                onChange={setText}
+                error={hasSubmitted ? error : null}
+              />
+            )}
+            <ButtonRow>
+              <Button
+                variant="secondary"
+                label={cancelLabel ?? t('cancel')}
+                onPress={() => respond(null)}
+              />
+              <Button
+                variant={isDestructive ? 'destructive' : 'primary'}
+                label={confirmLabel}
+                onPress={handleConfirm}
+              />
+            </ButtonRow>
+          </Card>
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** Shows the dialogs of `confirmAction` and `promptForText`. */
+export function DialogHost(): ReactElement | null {
+  const request = useDialogStore(({ requests }) => requests[0]);
+  return request ? <Dialog key={request.id} request={request} /> : null;
 }
 
 const useStyles = createStyles((colors) => ({

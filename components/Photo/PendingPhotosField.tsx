@@ -4,7 +4,7 @@ import { Button } from '@/components/Button/Button';
 import { Touchable } from '@/components/Button/Touchable';
 import { Field, type FieldProps } from '@/components/Input/Field';
 import { WrapRow } from '@/components/Layout/WrapRow';
-import { AddPhotoTiles } from '@/components/Photo/AddPhotoTiles';
+import { AddPhotoButtons } from '@/components/Photo/AddPhotoButtons';
 import { PhotoDetailsSheet } from '@/components/Photo/PhotoDetailsSheet';
 import { PhotoImage } from '@/components/Photo/PhotoImage';
 import { upsertPhoto, type PendingPhoto, type PhotoDetails } from '@/domain/photos/pending-photo';
@@ -86,7 +86,7 @@ export function PendingPhotosField({
             <PhotoImage file={{ fileId: photo.id, remoteUrl: null }} />
           </Touchable>
         ))}
-        {value.length < limit && <AddPhotoTiles onAdd={addPhotos} />}
+        {value.length < limit && <AddPhotoButtons onAdd={addPhotos} />}
       </WrapRow>
       {editedPhoto && (
         <PhotoDetailsSheet

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WrapRow } from '@/components/Layout/WrapRow';
-import { AddPhotoTiles } from '@/components/Photo/AddPhotoTiles';
+import { AddPhotoButtons } from '@/components/Photo/AddPhotoButtons';
 import { PhotoThumbnail } from '@/components/Photo/PhotoThumbnail';
 import { AppText } from '@/components/Text/AppText';
 import { buildPhotoWrites, type PhotoParent } from '@/domain/photos/pending-photo';
@@ -39,7 +39,7 @@ export function PhotoGrid({ parent, isEditable, title, category }: PhotoGridProp
       {photos.map((photo) => (
         <PhotoThumbnail key={photo.id} photo={photo} />
       ))}
-      {isEditable && <AddPhotoTiles onAdd={addPhotos} />}
+      {isEditable && <AddPhotoButtons onAdd={addPhotos} />}
       {!isEditable && photos.length === 0 && <AppText color="secondary">{t('empty')}</AppText>}
     </WrapRow>
   );

@@ -28,6 +28,13 @@ export function NoSitesState(): ReactElement {
         label={t('importSites')}
         onPress={() => router.navigate('/office/import')}
       />
+      {user.role === 'admin' && (
+        <Button
+          variant="link"
+          label={t('inviteTeam')}
+          onPress={() => router.navigate('/admin/people')}
+        />
+      )}
     </EmptyState>
   );
 }

@@ -18,7 +18,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   return (
     <View style={styles.state}>
       <Avatar icon={icon} size={68} />
-      <AppText role="heading" variant="title" style={styles.text}>
+      <AppText role="heading" variant="title" style={[styles.text, styles.title]}>
         {title}
       </AppText>
       <AppText color="secondary" style={styles.text}>
@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.xl,
   },
-  text: { maxWidth: 420, textAlign: 'center' },
+  text: { maxWidth: 320, textAlign: 'center' },
+  title: { marginTop: SPACING.sm },
   actions: { width: '100%', maxWidth: 320, gap: SPACING.sm, marginTop: SPACING.sm },
 });

@@ -6,6 +6,8 @@ import type { IconName } from '@/constants/icon-name';
 import { RADII, SPACING, type ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/theme/useColors';
 
+const BORDER_ALPHA_HEX = '47';
+
 const TONES = {
   info: { color: 'accent', tint: 'accentTint', icon: 'information-circle' },
   success: { color: 'success', tint: 'successTint', icon: 'checkmark-circle' },
@@ -25,10 +27,11 @@ type BannerProps = {
 export function Banner({ tone, title, message, icon, children }: BannerProps): ReactElement {
   const colors = useColors();
   const { color, tint, icon: toneIcon } = TONES[tone];
+  const borderColor = `${colors[color]}${BORDER_ALPHA_HEX}`;
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      style={[styles.banner, { backgroundColor: colors[tint], borderColor: colors[color] }]}
+      style={[styles.banner, { backgroundColor: colors[tint], borderColor }]}
     >
       <View style={styles.row}>
         <Icon name={icon ?? toneIcon} size={20} color={color} />
@@ -49,7 +52,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.md,
     borderRadius: RADII.card,
-    borderWidth: StyleSheet.hairlineWidth,
+    borderWidth: 1,
   },
   row: { flexDirection: 'row', gap: SPACING.sm },
   text: { flex: 1, gap: 2 },

@@ -18,18 +18,19 @@ export function FormFooter({ submitLabel, onSubmit }: FormFooterProps): ReactEle
   const isLastPage = pageIndex >= pageCount - 1;
   return (
     <ButtonRow>
-      {pageCount > 1 && (
-        <Button
-          variant={isLastPage ? 'secondary' : 'primary'}
-          label={t(isLastPage ? 'previousSection' : 'nextSection')}
-          onPress={() => form.openPage(isLastPage ? pageIndex - 1 : pageIndex + 1)}
-        />
-      )}
       <Button
         variant={isLastPage ? 'primary' : 'secondary'}
         label={submitLabel}
         onPress={onSubmit}
       />
+      {pageCount > 1 && (
+        <Button
+          variant={isLastPage ? 'secondary' : 'primary'}
+          label={t('nextSection')}
+          isDisabled={isLastPage}
+          onPress={() => form.openPage(pageIndex + 1)}
+        />
+      )}
     </ButtonRow>
   );
 }

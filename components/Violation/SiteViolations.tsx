@@ -1,10 +1,7 @@
-import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button/Button';
 import { Divider } from '@/components/Card/Divider';
 import { SwitchRow } from '@/components/Card/SwitchRow';
-import { ListControls } from '@/components/List/ListControls';
 import { RowList } from '@/components/List/RowList';
 import { EmptyState } from '@/components/State/EmptyState';
 import { QueryView } from '@/components/State/QueryView';
@@ -14,7 +11,6 @@ import { listSiteViolations } from '@/services/queries/violations';
 
 export function SiteViolations({ siteId }: { readonly siteId: string }): ReactElement {
   const { t } = useTranslation('violations');
-  const router = useRouter();
   const [showsVoided, setShowsVoided] = useState(false);
   const query = useLocalQuery({
     key: ['siteViolations', siteId],
@@ -25,43 +21,33 @@ export function SiteViolations({ siteId }: { readonly siteId: string }): ReactEl
   const openViolations = allViolations.filter(({ voidReason }) => voidReason === null);
   const voidedCount = allViolations.length - openViolations.length;
   return (
-    <>
-      <ListControls>
-        <Button
-          variant="secondary"
-          icon="add"
-          label={t('log')}
-          onPress={() => router.navigate({ pathname: '/violation/edit', params: { siteId } })}
+    <QueryView query={query}>
+      {() => (
+        <RowList
+          data={showsVoided ? allViolations : openViolations}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <ViolationRow violation={item} />}
+          ListHeaderComponent={
+            voidedCount === 0 ? null : (
+              <>
+                <SwitchRow
+                  label={t('showVoided', { total: voidedCount })}
+                  value={showsVoided}
+                  onChange={setShowsVoided}
+                />
+                <Divider />
+              </>
+            )
+          }
+          ListEmptyComponent={
+            <EmptyState
+              icon="shield-checkmark-outline"
+              title={t('empty.title')}
+              message={t('empty.message')}
+            />
+          }
         />
-      </ListControls>
-      <QueryView query={query}>
-        {() => (
-          <RowList
-            data={showsVoided ? allViolations : openViolations}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <ViolationRow violation={item} />}
-            ListHeaderComponent={
-              voidedCount === 0 ? null : (
-                <>
-                  <SwitchRow
-                    label={t('showVoided', { total: voidedCount })}
-                    value={showsVoided}
-                    onChange={setShowsVoided}
-                  />
-                  <Divider />
-                </>
-              )
-            }
-            ListEmptyComponent={
-              <EmptyState
-                icon="shield-checkmark-outline"
-                title={t('empty.title')}
-                message={t('empty.message')}
-              />
-            }
-          />
-        )}
-      </QueryView>
-    </>
+      )}
+    </QueryView>
   );
 }

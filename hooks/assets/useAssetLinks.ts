@@ -9,11 +9,6 @@ type AssetLinks = {
   readonly openNewAsset: (label: ScannedLabel) => void;
 };
 
-/** `useLocalSearchParams` decodes once more than the router encodes, which would corrupt a `%`. */
-function encodeParam(text?: string): string | undefined {
-  return text?.replaceAll('%', '%25');
-}
-
 export function useAssetLinks({ siteId, jobId }: WorkContext): AssetLinks {
   const router = useRouter();
   return {
@@ -21,14 +16,7 @@ export function useAssetLinks({ siteId, jobId }: WorkContext): AssetLinks {
     openNewAsset: ({ serial, mac, model, barcode }) =>
       router.navigate({
         pathname: '/asset/edit',
-        params: {
-          siteId,
-          jobId,
-          mac,
-          serial: encodeParam(serial),
-          model: encodeParam(model),
-          barcode: encodeParam(barcode),
-        },
+        params: { siteId, jobId, serial, mac, model, barcode },
       }),
   };
 }

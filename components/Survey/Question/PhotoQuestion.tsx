@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Field } from '@/components/Input/Field';
 import { WrapRow } from '@/components/Layout/WrapRow';
-import { AddPhotoTiles } from '@/components/Photo/AddPhotoTiles';
+import { AddPhotoButtons } from '@/components/Photo/AddPhotoButtons';
 import { PhotoGrid } from '@/components/Photo/PhotoGrid';
 import type { QuestionProps } from '@/components/Survey/Question/question-props';
 import { inferPhotoCategory } from '@/domain/photos/infer-category';
@@ -20,7 +20,7 @@ export function PhotoQuestion({ field, answerKey, fieldProps }: QuestionProps): 
         />
       ) : (
         <WrapRow>
-          <AddPhotoTiles />
+          <AddPhotoButtons />
         </WrapRow>
       )}
     </Field>

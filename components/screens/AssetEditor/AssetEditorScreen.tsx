@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -10,6 +9,7 @@ import { useAssetLinks, type WorkContext } from '@/hooks/assets/useAssetLinks';
 import { scannerRoute } from '@/hooks/capture/scannerRoute';
 import { useRecord } from '@/hooks/useRecord';
 import { useSession } from '@/hooks/useSession';
+import { useTextParams } from '@/hooks/useTextParams';
 import { findAssetByLabel } from '@/services/queries/assets';
 
 type NewAssetParams = WorkContext & ScannedLabel;
@@ -49,7 +49,7 @@ function NewAssetSequence({ jobId, ...initialFields }: NewAssetParams): ReactEle
 
 export function AssetEditorScreen(): ReactElement {
   const { t } = useTranslation('assets');
-  const { id, replacesId, ...params } = useLocalSearchParams<EditorParams>();
+  const { id, replacesId, ...params } = useTextParams<EditorParams>();
   const query = useRecord('asset', id ?? replacesId);
   if (!id && !replacesId) {
     return <NewAssetSequence {...params} />;

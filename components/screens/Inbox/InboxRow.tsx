@@ -84,7 +84,8 @@ export function InboxRow({ item }: { readonly item: InboxItem }): ReactElement {
       </Touchable>
       {!isRead && (
         <IconButton
-          icon="checkmark"
+          variant="tinted"
+          icon="checkmark-done"
           label={t('inbox.markRead', { title })}
           onPress={() => markNotificationRead(store, id)}
         />
@@ -97,7 +98,7 @@ const useStyles = createStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: SPACING.sm,
+    paddingRight: SPACING.lg,
     backgroundColor: colors.card,
   },
   link: { flex: 1, alignItems: 'flex-start', paddingRight: SPACING.xs },

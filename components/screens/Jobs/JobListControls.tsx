@@ -24,7 +24,7 @@ export function JobListControls({ view, onChange }: JobViewProps): ReactElement 
           />
         </View>
         <IconButton
-          variant="tinted"
+          variant="card"
           icon="options-outline"
           label={t('filters.button', { count: filterCount })}
           isActive={filterCount > 0}

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.dialog,
     borderWidth: 1,
     borderColor: FIXED_COLORS.highlight,
-    backgroundColor: FIXED_COLORS.signInCard,
+    backgroundColor: FIXED_COLORS.darkSurface,
   },
   header: { alignItems: 'center', gap: SPACING.xs, marginBottom: SPACING.sm },
   centered: { textAlign: 'center' },

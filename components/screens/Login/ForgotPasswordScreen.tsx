@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button/Button';
@@ -10,13 +10,14 @@ import { forgotPasswordSchema } from '@/domain/accounts/requests';
 import { useAuthAction } from '@/hooks/forms/useAuthAction';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useAuth } from '@/hooks/useAuth';
+import { useTextParams } from '@/hooks/useTextParams';
 import { requestPasswordCode } from '@/services/api/account-api';
 
 export function ForgotPasswordScreen(): ReactElement {
   const { t, i18n } = useTranslation('auth');
   const router = useRouter();
   const { publicApi } = useAuth();
-  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const { email = '' } = useTextParams<{ email?: string }>();
   const { control, submitForm } = useSchemaForm({
     schema: forgotPasswordSchema,
     defaultValues: { email },

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button/Button';
@@ -12,13 +12,14 @@ import { CODE_LENGTH, resetPasswordSchema } from '@/domain/accounts/requests';
 import { useAuthAction } from '@/hooks/forms/useAuthAction';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useAuth } from '@/hooks/useAuth';
+import { useTextParams } from '@/hooks/useTextParams';
 
 /** Accepts an invitation or completes a password reset, and signs the user in. */
 export function SetPasswordScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const router = useRouter();
   const { signInWithCode } = useAuth();
-  const params = useLocalSearchParams<{ email?: string }>();
+  const params = useTextParams<{ email?: string }>();
   const { control, submitForm } = useSchemaForm({
     schema: resetPasswordSchema,
     defaultValues: { email: params.email ?? '', code: '', password: '' },

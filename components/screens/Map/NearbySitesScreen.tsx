@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button/Button';
 import { Screen } from '@/components/Layout/Screen';
 import { ListControls } from '@/components/List/ListControls';
+import { ListHeading } from '@/components/List/ListHeading';
 import { ListRow } from '@/components/List/ListRow';
 import { RowList } from '@/components/List/RowList';
 import { EmptyState } from '@/components/State/EmptyState';
@@ -55,7 +56,7 @@ export function NearbySitesScreen({ reason }: NearbySitesScreenProps): ReactElem
     query: (db, limit) => listNearbySites(db, position, limit),
   });
   const explanation = t(position ? 'nearby.byDistance' : 'nearby.noPosition');
-  const header = (
+  const banner = (
     <ListControls>
       <Banner
         tone="info"
@@ -83,7 +84,9 @@ export function NearbySitesScreen({ reason }: NearbySitesScreenProps): ReactElem
             keyExtractor={({ site }) => site.id}
             renderItem={({ item }) => <NearbySiteRow {...item} position={position} />}
             onEndReached={loadMore}
-            ListHeaderComponent={header}
+            ListHeaderComponent={
+              reason || !position ? banner : <ListHeading title={t('nearby.heading')} />
+            }
             ListEmptyComponent={
               <EmptyState
                 icon="business-outline"

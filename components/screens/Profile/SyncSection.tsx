@@ -25,7 +25,12 @@ export function SyncSection(): ReactElement {
   const problemCount = attentionCount + conflicts.length;
 
   async function clearSyncedPhotos(): Promise<void> {
-    const size = formatByteCount(await photos.getSyncedByteCount());
+    const byteCount = await photos.getSyncedByteCount();
+    if (byteCount === 0) {
+      showSuccessToast(t('clearPhotos.none'));
+      return;
+    }
+    const size = formatByteCount(byteCount);
     const isConfirmed = await confirmAction({
       title: t('clearPhotos.title'),
       message: t('clearPhotos.message', { size }),

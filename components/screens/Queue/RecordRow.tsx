@@ -30,7 +30,7 @@ export function RecordRow({ entity, entityId, children }: RecordRowProps): React
   return (
     <ListRow
       title={t(`entity.${entity}`)}
-      subtitle={[tagged && getRecordName(tagged), site?.name].filter(Boolean).join(' · ')}
+      subtitle={[site?.name, tagged && getRecordName(tagged)].filter(Boolean).join(' · ')}
       onPress={() => tagged && router.navigate(getRecordRoute(tagged))}
     >
       {children}

@@ -49,13 +49,8 @@ export function JobCard({ job }: { readonly job: Job }): ReactElement {
           </AppText>
         </View>
       )}
-      <ValueRow label={t('fields.assignee')} value={assignee?.name ?? ''} />
-      {canWork && (
-        <LinkRow
-          icon="hand-left-outline"
-          label={t('failedVisit.link')}
-          onPress={() => router.navigate(`/job/${job.id}/failed-visit`)}
-        />
+      {job.assigneeId !== user.id && (
+        <ValueRow label={t('fields.assignee')} value={assignee?.name ?? ''} />
       )}
       {!canWork && !isOffice && !isSurveyJobType(job.type) && (
         <LinkRow

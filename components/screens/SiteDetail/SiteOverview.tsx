@@ -1,16 +1,13 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LinkRow } from '@/components/Card/LinkRow';
 import { RowGroup } from '@/components/Card/RowGroup';
-import { Section } from '@/components/Card/Section';
-import { ValueRow } from '@/components/Card/ValueRow';
 import { ScrollBody } from '@/components/Layout/ScrollBody';
-import { SiteMapPreview } from '@/components/Map/SiteMapPreview';
-import { getGeofenceRadiusM } from '@/domain/geo/geofence';
-import { formatPoint, getPlannedPoint } from '@/domain/geo/point';
+import { SiteLocationCard } from '@/components/screens/SiteDetail/SiteLocationCard';
+import { canWorkOnJob } from '@/domain/jobs/job-state';
 import type { Job } from '@/domain/records/job';
-import { formatDistance } from '@/domain/units/length';
-import { useOrg } from '@/hooks/useOrg';
-import { useUnits } from '@/hooks/useUnits';
+import { useSession } from '@/hooks/useSession';
 import type { SiteDetail } from '@/services/queries/site-detail';
 import { CandidatesSection } from './CandidatesSection';
 import { JobCard } from './JobCard';
@@ -21,26 +18,23 @@ type SiteOverviewProps = { readonly detail: SiteDetail; readonly job: Job | null
 
 export function SiteOverview({ detail, job }: SiteOverviewProps): ReactElement {
   const { site, jobItems } = detail;
-  const { t } = useTranslation('sites');
-  const org = useOrg();
-  const units = useUnits();
+  const { t } = useTranslation('jobs');
+  const { user } = useSession();
   return (
     <ScrollBody>
       {job && <JobNotices job={job} />}
+      <SiteLocationCard site={site} />
       {job && <JobCard job={job} />}
       <CandidatesSection detail={detail} job={job} />
-      <Section title={t('location')}>
-        <SiteMapPreview site={site} />
+      {job && canWorkOnJob(job, user.id) && (
         <RowGroup>
-          <ValueRow isMono label={t('planned')} value={formatPoint(getPlannedPoint(site))} />
-          {org && (
-            <ValueRow
-              label={t('radius')}
-              value={formatDistance(getGeofenceRadiusM(site, org), units)}
-            />
-          )}
+          <LinkRow
+            icon="hand-left-outline"
+            label={t('failedVisit.link')}
+            onPress={() => router.navigate(`/job/${job.id}/failed-visit`)}
+          />
         </RowGroup>
-      </Section>
+      )}
       <OtherJobsSection items={jobItems.filter((item) => item.job.id !== job?.id)} />
     </ScrollBody>
   );

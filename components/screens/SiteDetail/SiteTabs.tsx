@@ -7,6 +7,10 @@ import { Screen } from '@/components/Layout/Screen';
 import { ListControls } from '@/components/List/ListControls';
 import { SegmentedControl } from '@/components/List/SegmentedControl';
 import { MessageThread } from '@/components/Message/MessageThread';
+import {
+  AssetListActions,
+  ViolationListActions,
+} from '@/components/screens/SiteDetail/ListActions';
 import { SiteViolations } from '@/components/Violation/SiteViolations';
 import { canWorkOnJob } from '@/domain/jobs/job-state';
 import { selectShownJob } from '@/domain/jobs/next-step';
@@ -38,11 +42,16 @@ export function SiteTabs({ detail }: { readonly detail: SiteDetail }): ReactElem
   // Asked before the work starts, because geotags never prompt.
   usePermission('location', ownOpenJob !== null);
 
-  const footer = ownOpenJob ? (
-    <CrewActions job={ownOpenJob} detail={detail} />
-  ) : (
-    isOffice && <OfficeActions siteId={site.id} job={job} />
-  );
+  const footers = {
+    overview: ownOpenJob ? (
+      <CrewActions job={ownOpenJob} detail={detail} />
+    ) : (
+      isOffice && <OfficeActions siteId={site.id} job={job} />
+    ),
+    assets: <AssetListActions siteId={site.id} jobId={ownOpenJob?.id} />,
+    violations: <ViolationListActions siteId={site.id} />,
+    messages: null,
+  };
   const editButton = (
     <IconButton
       icon="create-outline"
@@ -56,7 +65,7 @@ export function SiteTabs({ detail }: { readonly detail: SiteDetail }): ReactElem
       title={site.name}
       subtitle={site.code}
       actions={isOffice && editButton}
-      footer={tab === 'overview' && footer}
+      footer={footers[tab]}
     >
       <ListControls>
         <SegmentedControl

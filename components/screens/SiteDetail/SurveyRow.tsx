@@ -16,7 +16,7 @@ type SurveyRowProps = {
 
 export function SurveyRow({ survey, stage, onPress }: SurveyRowProps): ReactElement {
   const { t } = useTranslation('labels');
-  const { formatCalendarDate } = useDateFormat();
+  const { formatShortDate } = useDateFormat();
   // A submitted survey reaches users who don't have its job.
   const template = useRecord('formTemplate', survey.templateId).data;
   const pill =
@@ -29,7 +29,7 @@ export function SurveyRow({ survey, stage, onPress }: SurveyRowProps): ReactElem
     <LinkRow
       icon="document-text-outline"
       label={template ? t(`jobType.${template.type}`) : t('entity.surveyResponse')}
-      detail={formatCalendarDate(survey.updatedAt)}
+      detail={formatShortDate(survey.updatedAt)}
       trailing={pill}
       onPress={onPress}
     />

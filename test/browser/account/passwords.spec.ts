@@ -1,21 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { expect, type Page } from '@playwright/test';
-import type { SmtpSink } from '@/dev/mail/smtp-sink';
+import { expect } from '@playwright/test';
+import {
+  acceptInvitation,
+  invitePerson,
+  NEW_PASSWORD,
+  setPasswordWithMailedCode,
+} from '@/test/browser/support/accounts';
 import { test } from '@/test/browser/support/fixtures';
-import { chooseOption, getButton, getInput, getText, openTab } from '@/test/browser/support/phone';
+import { getButton, getInput, getText, openTab } from '@/test/browser/support/phone';
 import { TEST_PASSWORD, signIn } from '@/test/support/server-org';
-
-const NEW_PASSWORD = 'a new password';
-
-async function setPasswordWithMailedCode(page: Page, mail: SmtpSink, email: string) {
-  const findMail = () => mail.messages.find(({ to }) => to.includes(email));
-  await expect.poll(findMail).toBeDefined();
-  await getInput(page, 'Code').fill(
-    /\d{4} ?\d{4}\b/.exec(findMail().text.replaceAll(email, ''))[0],
-  );
-  await getInput(page, 'New password').fill(NEW_PASSWORD);
-  await getButton(page, 'Save and sign in').click();
-}
 
 test('an invited user reads the code from the mail and signs in', async ({
   server,
@@ -26,17 +19,14 @@ test('an invited user reads the code from the mail and signs in', async ({
   const adminPage = await openPhone(org.admin);
   await openTab(adminPage, 'Profile');
   await getButton(adminPage, 'People').click();
-  await getButton(adminPage, 'Invite someone').click();
-  await getInput(adminPage, 'Name').fill('Inés Peña');
-  await getInput(adminPage, 'Email').fill(email.toUpperCase());
-  await chooseOption(adminPage, 'Role', 'Installer');
-  await getButton(adminPage, 'Send invitation').click();
-  await expect(getButton(adminPage, /Inés Peña/)).toBeVisible();
+  await invitePerson(adminPage, {
+    name: 'Inés Peña',
+    email: email.toUpperCase(),
+    role: 'Installer',
+  });
 
   const page = await openPhone(null);
-  await getInput(page, 'Email').fill(email);
-  await getButton(page, 'I have a code').click();
-  await setPasswordWithMailedCode(page, server.mail, email);
+  await acceptInvitation(page, server.mail, email);
   await openTab(page, 'Profile');
   await expect(getText(page, 'Installer · Test org')).toBeVisible();
 });
@@ -59,4 +49,14 @@ test('a signed-in user changes the password', async ({ server, org, openPhone })
   await getButton(page, 'Save password').click();
   await expect(getButton(page, 'Sign out')).toBeVisible();
   expect((await signIn(server.url, org.surveyor.email, NEW_PASSWORD)).id).toBe(org.surveyor.id);
+});
+
+test('an address with + and % reaches the next screen unchanged', async ({ openPhone }) => {
+  const email = 'a+b%41@example.com';
+  const page = await openPhone(null);
+  await getInput(page, 'Email').fill(email);
+  await getButton(page, 'Forgot password?').click();
+
+  await expect(getButton(page, 'Send code')).toBeVisible();
+  await expect(getInput(page, 'Email')).toHaveValue(email);
 });
