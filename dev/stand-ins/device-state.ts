@@ -19,6 +19,10 @@ export type DeviceState = {
   /** A request grants an undetermined permission. */
   readonly permissions: Readonly<Record<PermissionName, PermissionStatus>>;
   readonly isArSupported: boolean;
+  /** Makes the AR scene throw while it renders. */
+  readonly isArBroken: boolean;
+  /** A `stalled` statement waits until the mode changes. */
+  readonly databaseMode: 'working' | 'stalled' | 'failing';
   /** The distance from the camera to the pole of the AR scene. */
   readonly poleDistanceM: number;
   readonly isMapAvailable: boolean;
@@ -68,6 +72,8 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
     notifications: 'undetermined',
   },
   isArSupported: true,
+  isArBroken: false,
+  databaseMode: 'working',
   poleDistanceM: 8,
   isMapAvailable: true,
   headingDegrees: 120,

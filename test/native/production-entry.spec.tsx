@@ -5,8 +5,9 @@ import { AppRegistry } from 'react-native';
 import auth from '@/locales/en/auth.json';
 import common from '@/locales/en/common.json';
 import { FAKE_PASSWORD } from '@/test/fake/fake-backend';
-import { getExpectedScreen, listRoutes, openRoute } from '@/test/native/support/routes';
+import { getExpectedScreen, openRoute } from '@/test/native/support/routes';
 import { startSeededBackend } from '@/test/native/support/seeded-backend';
+import { listRoutes } from '@/test/support/route-files';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
 const FAILURE_TITLES = [

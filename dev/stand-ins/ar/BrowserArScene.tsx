@@ -14,6 +14,7 @@ export function BrowserArScene({
   onPlaneDetected,
 }: ArSceneProps): ReactElement {
   const poleDistanceM = useDeviceStore((state) => state.poleDistanceM);
+  const isArBroken = useDeviceStore((state) => state.isArBroken);
   const [size, setSize] = useState<SceneSize>({ width: 0, height: 0 });
   const [isPlaneDetected, setIsPlaneDetected] = useState(false);
   const camera = createSceneCamera(size, poleDistanceM);
@@ -32,6 +33,9 @@ export function BrowserArScene({
     return () => clearTimeout(timer);
   }, []);
 
+  if (isArBroken) {
+    throw new Error('The AR scene failed because isArBroken is set.');
+  }
   return (
     <View
       testID="ar-scene"

@@ -5,6 +5,7 @@ import { directionRoute } from '@/hooks/direction/directionRoute';
 import { pointPickerRoute } from '@/hooks/map/pointPickerRoute';
 import { cameraRoute } from '@/hooks/photos/cameraRoute';
 import { createRequireContext } from '@/test/native/support/require-context';
+import { findScreenFile } from '@/test/support/route-files';
 
 /** The link to each route that needs parameters. `:name` is an id from seeded-backend.ts. */
 const LINKS = {
@@ -46,19 +47,6 @@ const TOOL_OPENERS = {
 const REDIRECT_TARGETS = { '/notification': '/site/[id]' };
 
 const context = createRequireContext('app');
-const screenFiles = context.keys().filter((file) => !file.endsWith('_layout.tsx'));
-
-function toRoute(file: string) {
-  return file.replace(/^\.|\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/';
-}
-
-/** Lists the routes, such as `/site/[id]`, of a group directory of app/. */
-export function listRoutes(group: string) {
-  return screenFiles
-    .filter((file) => file.includes(group))
-    .map(toRoute)
-    .sort();
-}
 
 export function openRoute(route: string, ids: Record<string, string>) {
   if (route in TOOL_OPENERS) {
@@ -72,5 +60,5 @@ export function openRoute(route: string, ids: Record<string, string>) {
 
 export function getExpectedScreen(route: string) {
   const target = REDIRECT_TARGETS[route] ?? route;
-  return context(screenFiles.find((file) => toRoute(file) === target)).default;
+  return context(findScreenFile(target)).default;
 }
