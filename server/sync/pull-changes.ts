@@ -15,20 +15,20 @@ const MAX_PAGE_BYTES = 2 * 1024 * 1024;
 type PageRow = {
   readonly entity: EntityName;
   readonly json: string;
-  /** The row's stamp if it fills the page, otherwise null. */
-  readonly endStamp: string | null;
+  readonly stamp: string;
+  readonly fillsPage: boolean;
 };
 
 function buildEntitySelect(entity: EntityName): string {
   const { table, json } = RECORD_SQL[entity];
   return `(select '${entity}' as entity, stamp, ${json} as json from ${table} stored
-    where org_id = $1 and stamp > $2 and stamp <= $3 and (audience is null or audience && $4)
+    where org_id = $1 and stamp > $2 and (audience is null or audience && $3)
     order by stamp limit ${MAX_PAGE_ROW_COUNT})`;
 }
 
 /** PostgreSQL merges the tables' stamp indexes, and so builds JSON only for the rows of the page. */
-const SELECT_PAGE = `select entity, json,
-    case when row_count = ${MAX_PAGE_ROW_COUNT} or byte_count >= ${MAX_PAGE_BYTES} then stamp end as "endStamp"
+const SELECT_PAGE = `select entity, json, stamp,
+    row_count = ${MAX_PAGE_ROW_COUNT} or byte_count >= ${MAX_PAGE_BYTES} as "fillsPage"
   from (
     select *, row_number() over page as row_count, sum(octet_length(json)) over page as byte_count
     from (${ENTITY_NAMES.map(buildEntitySelect).join(' union all ')}
@@ -61,16 +61,19 @@ export async function pullChanges(
 ): Promise<string> {
   // Every stamp up to the clock's is committed, and a transaction in flight gets later ones.
   const clock = await readOrgClock(database, actor);
-  const parameters = [actor.orgId, sinceStamp, clock.stamp, listPrincipals(actor)];
+  // `clock.stamp` is no upper bound: a record that has changed since then would be left out entirely.
+  const parameters = [actor.orgId, sinceStamp, listPrincipals(actor)];
   const rows =
     sinceStamp < clock.stamp
       ? await runTransaction(database, (transaction) =>
           queryPrepared<PageRow>(transaction, SELECT_PAGE, parameters),
         )
       : [];
-  const endStamp = BigInt(rows.at(-1)?.endStamp ?? clock.stamp);
+  const hasMore = rows.at(-1)?.fillsPage ?? false;
+  const lastStamp = BigInt(rows.at(-1)?.stamp ?? 0);
+  const endStamp = hasMore || lastStamp > clock.stamp ? lastStamp : clock.stamp;
   return (
     `{"changes":${serializeChanges(rows, actor)},"cursor":"${formatCursor(endStamp)}",` +
-    `"hasMore":${endStamp < clock.stamp},"epoch":"${clock.epoch}","serverTime":"${clock.serverTime}"}`
+    `"hasMore":${hasMore},"epoch":"${clock.epoch}","serverTime":"${clock.serverTime}"}`
   );
 }

@@ -1,7 +1,8 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { RECORD_SCHEMAS } from '@/domain/records/entities';
 import { ENTITY_NAMES } from '@/domain/records/entity-name';
 import type { PullResponse } from '@/domain/sync/protocol';
+import { pullChanges } from '@/server/sync/pull-changes';
 import {
   SITE_POINT,
   buildCreateItem,
@@ -52,6 +53,22 @@ describe('cursor', () => {
     const item = { ...buildSiteItem(), updatedAt: '2020-01-06T09:00:00Z' };
     await org.coordinator.seedItems([item]);
     expect(listIds(await org.surveyor.pullAll(cursor))).toContain(item.entityId);
+  });
+
+  test('delivers a record that changes again while the pull runs', async ({
+    server,
+    org,
+    site,
+  }) => {
+    const pool = server.database.$client;
+    vi.spyOn(pool, 'query').mockImplementationOnce(async (clockQuery) => {
+      const clock = await pool.query(clockQuery);
+      await org.admin.seedItems([buildUpdateItem('asset', site.assetId, { model: 'SC-5000' })]);
+      return clock;
+    });
+    const page = JSON.parse(await pullChanges(server.database, org.surveyor.user, 0n));
+    expect(page.changes.asset).toMatchObject([{ id: site.assetId, model: 'SC-5000' }]);
+    expect(listIds(await org.surveyor.pullAll(page.cursor))).toEqual([]);
   });
 
   test('pages deliver each record once', async ({ org }) => {
