@@ -16,11 +16,12 @@ import type { Db, Transaction } from '@/services/database/local-database';
 import {
   outbox,
   uploads,
+  type OutboxState,
   type UploadProblem,
   type UploadState,
 } from '@/services/database/local-tables';
 import { photos } from '@/services/database/record-tables';
-import { UNSYNCED_STATES } from '@/services/sync/outbox/items';
+import { INCOMPLETE_STATES, UNSYNCED_STATES } from '@/services/sync/outbox/items';
 
 /** A file that the server lacks, with a photo record of it that the server has. */
 export type ReadyUpload = { readonly photo: Photo; readonly state: UploadState };
@@ -30,9 +31,9 @@ export type RefusedUpload = { readonly photo: Photo; readonly problem: UploadPro
 const IS_UNCONFIRMED = inArray(uploads.state, ['pending', 'failed']);
 const IS_RETRYABLE = and(IS_UNCONFIRMED, isNull(uploads.problem));
 
-function selectUnsyncedItems(condition?: SQL): SQL {
-  const isUnsynced = inArray(sql`+${outbox.state}`, UNSYNCED_STATES);
-  return sql`(select 1 from ${outbox} where ${and(eq(outbox.entityId, photos.id), isUnsynced, condition)})`;
+function selectItemsOfPhoto(states: OutboxState[], condition?: SQL): SQL {
+  const hasState = inArray(sql`+${outbox.state}`, states);
+  return sql`(select 1 from ${outbox} where ${and(eq(outbox.entityId, photos.id), hasState, condition)})`;
 }
 
 function selectPhotosOfFile(condition: SQL | undefined): SQL {
@@ -41,8 +42,11 @@ function selectPhotosOfFile(condition: SQL | undefined): SQL {
 
 const IS_PHOTO_ON_SERVER = and(
   isNull(photos.deletedAt),
-  notExists(selectUnsyncedItems(eq(outbox.op, 'create'))),
+  notExists(selectItemsOfPhoto(UNSYNCED_STATES, eq(outbox.op, 'create'))),
 );
+
+/** A deletion may be refused or lose a conflict, so it counts only once a pull has delivered it. */
+const IS_PHOTO_IN_USE = or(isNull(photos.deletedAt), exists(selectItemsOfPhoto(INCOMPLETE_STATES)));
 
 /** Oldest first, and files that have failed last, so that they hold up no other. */
 export function listReadyUploads(db: Db): Promise<ReadyUpload[]> {
@@ -109,7 +113,7 @@ async function listFileIds(db: Db, condition: SQL | undefined): Promise<string[]
 export function listConfirmedFileIds(db: Db): Promise<string[]> {
   const mayBeLost = or(
     isNull(photos.remoteUrl),
-    exists(selectUnsyncedItems(eq(outbox.op, 'create'))),
+    exists(selectItemsOfPhoto(UNSYNCED_STATES, eq(outbox.op, 'create'))),
   );
   return listFileIds(
     db,
@@ -119,8 +123,12 @@ export function listConfirmedFileIds(db: Db): Promise<string[]> {
 
 /** The files that were never uploaded because the user deleted or discarded all of their photos. */
 export function listUnusedFileIds(db: Db): Promise<string[]> {
-  const isInUse = or(isNull(photos.deletedAt), exists(selectUnsyncedItems()));
-  return listFileIds(db, and(IS_UNCONFIRMED, notExists(selectPhotosOfFile(isInUse))));
+  return listFileIds(db, and(IS_UNCONFIRMED, notExists(selectPhotosOfFile(IS_PHOTO_IN_USE))));
+}
+
+/** The files that a photo may still need, and of which this phone has the only copy. */
+export function listUnsyncedFileIds(db: Db): Promise<string[]> {
+  return listFileIds(db, and(IS_UNCONFIRMED, exists(selectPhotosOfFile(IS_PHOTO_IN_USE))));
 }
 
 export async function deleteUpload(db: Db, fileId: string): Promise<void> {

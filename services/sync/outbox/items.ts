@@ -8,6 +8,8 @@ import { outbox, type OutboxItem, type OutboxState } from '@/services/database/l
 export const PENDING_STATES: OutboxState[] = ['queued', 'sent', 'replay'];
 /** The items whose work may exist only on this phone. */
 export const UNSYNCED_STATES: OutboxState[] = [...PENDING_STATES, 'attention'];
+/** The items whose outcome no pull has delivered yet. */
+export const INCOMPLETE_STATES: OutboxState[] = [...UNSYNCED_STATES, 'acknowledged'];
 
 export type RecordKey = Pick<OutboxItem, 'entity' | 'entityId'>;
 export type NewItem = RecordKey &

@@ -28,10 +28,17 @@ export class QueueActions {
   }
 
   discard(entryId: number): Promise<void> {
-    return this.changeEntry(entryId, (transaction, { items }) => discardItems(transaction, items));
+    return this.changeEntry(entryId, async (transaction, { items }) => {
+      await discardItems(transaction, items);
+      // Discarding the deletion of a photo makes its file due for upload again.
+      transaction.markChanged('queuedItem');
+    });
   }
 
-  /** Throws `RuleError` if the existing asset is decommissioned and the user cannot return it to service. */
+  /**
+   * Throws `RuleError` if the existing asset has unsynced changes on this phone, or is
+   * decommissioned and the user cannot return it to service.
+   */
   mergeDuplicateAsset(entryId: number): Promise<void> {
     return this.changeEntry(entryId, (transaction, entry) =>
       mergeDuplicateAsset(transaction, this.store, entry),
