@@ -60,6 +60,12 @@ async function copySurveyToDraft(
   }
 }
 
+function isSavedAfter(item: OutboxItem, refused: OutboxItem): boolean {
+  // A resend or a merge keeps `sequence`, so `refused` may hold newer values than a replayed item.
+  const mayBeOlder = item.acknowledgedAt !== null && refused.acknowledgedAt === null;
+  return item.sequence > refused.sequence && !mayBeOlder;
+}
+
 /** A refused item must not hide the values of a later item that the server accepted. */
 async function supersedeRefusedItem(
   transaction: Transaction,
@@ -67,7 +73,7 @@ async function supersedeRefusedItem(
   acceptedItems: readonly OutboxItem[],
 ): Promise<void> {
   const laterItems = acceptedItems.filter(
-    (item) => isSameRecord(item, refused) && item.sequence > refused.sequence,
+    (item) => isSameRecord(item, refused) && isSavedAfter(item, refused),
   );
   if (laterItems.length === 0) {
     return;

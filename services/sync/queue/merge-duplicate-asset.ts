@@ -3,8 +3,9 @@ import { isOfficeRole } from '@/domain/records/user';
 import { assertNotDecommissioned } from '@/domain/rules/asset';
 import { RuleError } from '@/domain/rules/rule-error';
 import type { Payload } from '@/domain/sync/protocol';
-import type { Transaction } from '@/services/database/local-database';
+import type { Db, Transaction } from '@/services/database/local-database';
 import { findRecord, putRecords } from '@/services/database/records';
+import { INCOMPLETE_STATES, listItems, matchRecordItems } from '@/services/sync/outbox/items';
 import type { Author } from '@/services/sync/outbox/save-writes';
 import {
   REFERENCE_FIELDS,
@@ -44,6 +45,19 @@ function retargetItem(item: QueueItem, duplicateId: string, existing: Asset): Qu
   };
 }
 
+/**
+ * Of two items of one record, the later is taken as a correction of the earlier. The duplicate's
+ * items and the existing asset's were saved independently, so either could drop the other's values.
+ */
+async function assertNoIncompleteItems(db: Db, assetId: string): Promise<void> {
+  for (const entity of ['asset', 'wifiDetail'] as const) {
+    const items = await listItems(db, matchRecordItems(entity, [assetId], INCOMPLETE_STATES));
+    if (items.length > 0) {
+      throw new RuleError('invalid', [{ code: 'asset_unsynced' }]);
+    }
+  }
+}
+
 /** Queues the items of a duplicate asset again for the existing one, which moves to its site. */
 export async function mergeDuplicateAsset(
   transaction: Transaction,
@@ -54,6 +68,7 @@ export async function mergeDuplicateAsset(
   if (!existingAsset) {
     throw new RuleError('not_found', [{ code: 'not_found' }]);
   }
+  await assertNoIncompleteItems(transaction.db, existingAsset.id);
   const pulledAsset = await findRecord(transaction.db, 'asset', existingAsset.id);
   if (!pulledAsset) {
     await putRecords(transaction, 'asset', [existingAsset]);

@@ -3,7 +3,6 @@ import type { Transaction } from '@/services/database/local-database';
 import { outbox, type OutboxItem } from '@/services/database/local-tables';
 import { ensureLaterThan } from '@/services/sync/corrected-clock';
 import {
-  UNSYNCED_STATES,
   deleteItems,
   formatRecordKey,
   listItems,
@@ -79,13 +78,22 @@ function isCorrection(item: OutboxItem, failedItem: OutboxItem): boolean {
   );
   const isJobMove =
     failedItem.entity === 'job' && failedItem.op === 'update' && 'status' in failedItem.payload;
-  return (
-    item.sequence > failedItem.sequence &&
-    item.op === 'update' &&
-    failedItem.op !== 'delete' &&
-    !changesState &&
-    !isJobMove
-  );
+  return item.op === 'update' && failedItem.op !== 'delete' && !changesState && !isJobMove;
+}
+
+/** An edit stays in place if an earlier item that stays in place would overwrite one of its fields. */
+function listCorrections(recordItems: readonly OutboxItem[], failedItem: OutboxItem): OutboxItem[] {
+  const corrections: OutboxItem[] = [];
+  const unfoldedFields = new Set<string>();
+  for (const item of recordItems.filter(({ sequence }) => sequence > failedItem.sequence)) {
+    const fields = Object.keys(item.payload).filter((field) => field !== 'updatedAt');
+    if (isCorrection(item, failedItem) && !fields.some((field) => unfoldedFields.has(field))) {
+      corrections.push(item);
+    } else {
+      fields.forEach((field) => unfoldedFields.add(field));
+    }
+  }
+  return corrections;
 }
 
 /** A later edit of the refused record is the user's fix, so it is folded into the refused item. */
@@ -97,9 +105,9 @@ export async function resendEntry(
   const { failedItem } = entry;
   const recordItems = await listItems(
     transaction.db,
-    matchRecordItems(failedItem.entity, [failedItem.entityId], UNSYNCED_STATES),
+    matchRecordItems(failedItem.entity, [failedItem.entityId], ['queued', 'sent', 'attention']),
   );
-  const corrections = recordItems.filter((item) => isCorrection(item, failedItem));
+  const corrections = listCorrections(recordItems, failedItem);
   const payload = Object.assign({}, failedItem.payload, ...corrections.map((item) => item.payload));
   await deleteItems(transaction, corrections);
   await replaceEntryItems(
