@@ -41,6 +41,36 @@ test('photos in a row do not wait for a GPS fix', async ({ org, openPhone }) => 
   await expect(getThumbnails(getField(page, 'Mount photo'), 'Uploaded')).toHaveCount(3);
 });
 
+test('a photo is saved while location is switched off', async ({ org, openPhone }) => {
+  await seedDraft(org);
+  const page = await openPhone(org.surveyor, { device: { isLocationEnabled: false } });
+  await openDraft(page, 'Photos');
+
+  await takePhotos(page, getField(page, 'Mount photo'));
+
+  await expect(getThumbnails(page, 'Uploaded')).toHaveCount(1);
+});
+
+test('a refused photo waits in the queue with its reason until it is resent', async ({
+  org,
+  openPhone,
+}) => {
+  await seedDraft(org);
+  const page = await openPhone(org.surveyor);
+  const headers = { 'access-control-allow-origin': '*' };
+  await page.route('**/photos', (route) => route.fulfill({ status: 413, headers }), { times: 1 });
+  await openDraft(page, 'Photos');
+  await takePhotos(page, getField(page, 'Mount photo'));
+  await expect(getThumbnails(page, 'Upload failed')).toBeVisible();
+
+  await page.goto('/queue');
+  await expect(getText(page, 'This photo is too large for the server.')).toBeVisible();
+  await getButton(page, 'Resend').click();
+
+  await expect(getText(page, 'Everything is sent')).toBeVisible();
+  expect((await org.surveyor.pullAll()).changes.photo[0].remoteUrl).not.toBeNull();
+});
+
 test('a portrait gallery photo arrives upright at 2048 px, with no GPS tag', async ({
   org,
   openPhone,
