@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { parseCoordinate, parseCoordinatePair } from '@/domain/geo/parse-coordinate';
+import { parseCoordinate, parsePoint, splitCoordinatePair } from '@/domain/geo/parse-coordinate';
 
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 500 };
 
@@ -103,7 +103,9 @@ describe('parseCoordinate', () => {
   });
 });
 
-describe('parseCoordinatePair', () => {
+describe('splitCoordinatePair', () => {
+  const parsePair = (text: string) => parsePoint(splitCoordinatePair(text));
+
   it.each([
     '39.7525, -104.995',
     '39.7525,-104.995',
@@ -131,18 +133,18 @@ describe('parseCoordinatePair', () => {
     'https://www.google.com/maps/@39.7525,-104.995,17z',
     'https://www.google.com/maps/place/x/@39.7,-104.9,17z/data=!3d39.7525!4d-104.995',
   ])('reads %s', (text) => {
-    expect(parseCoordinatePair(text).value).toEqual({ lat: 39.7525, lng: -104.995 });
+    expect(parsePair(text).value).toEqual({ lat: 39.7525, lng: -104.995 });
   });
 
   it.each(['39.7525', '39,75', '39 45', '39 45 09', '10 20 30 40', '1.5, 2.5, 3.5', 'Denver'])(
     'refuses %s, which is not exactly two coordinates',
     (text) => {
-      expect(getCodes(parseCoordinatePair(text))).toEqual(['invalid_coordinate']);
+      expect(splitCoordinatePair(text)).toBeNull();
     },
   );
 
   it('names the axis that is out of range', () => {
-    expect(parseCoordinatePair('-104.995, 39.7525').problems).toEqual([
+    expect(parsePair('-104.995, 39.7525').problems).toEqual([
       { code: 'too_small', field: 'lat', params: { min: -90 } },
     ]);
   });
@@ -151,7 +153,7 @@ describe('parseCoordinatePair', () => {
     const separators = fc.constantFrom(', ', '; ', '\t', ' / ');
     const axes = [buildDegreesArbitrary(90), buildDegreesArbitrary(180)] as const;
     const property = fc.property(...axes, separators, (lat, lng, separator) => {
-      expect(parseCoordinatePair(`${lat}${separator}${lng}`).value).toEqual({ lat, lng });
+      expect(parsePair(`${lat}${separator}${lng}`).value).toEqual({ lat, lng });
     });
     fc.assert(property, PROPERTY_OPTIONS);
   });

@@ -104,12 +104,3 @@ export function parsePoint(texts: CoordinateTexts): Validation<Point> {
   const problems = [lat, lng].flatMap((result) => (result.isValid ? [] : result.problems));
   return { isValid: false, problems };
 }
-
-/** Reads a pasted position. Latitude is first unless labels, hemisphere letters or WKT say otherwise. */
-export function parseCoordinatePair(text: string): Validation<Point> {
-  if (text.trim() === '') {
-    return rejectValue({ code: 'required' });
-  }
-  const texts = splitCoordinatePair(text);
-  return texts ? parsePoint(texts) : rejectValue({ code: 'invalid_coordinate' });
-}

@@ -1,6 +1,6 @@
 import type { Actor } from '@/domain/records/user';
 import { applyPush } from '@/domain/sync/apply-push';
-import { listValidItems, parsePushEntry, type PushEntry } from '@/domain/sync/parse-push';
+import { listValidItems, type PushEntry } from '@/domain/sync/parse-push';
 import { prefetchItems } from '@/domain/sync/prefetch-items';
 import type { PushResponse } from '@/domain/sync/protocol';
 import type { Database } from '@/server/database/connection';
@@ -50,14 +50,4 @@ export function commitPushes(database: Database, pushes: Pushes): Promise<PushRe
       applyPushes(pushes, new ReceiptStore(transaction), context, writer),
     ),
   );
-}
-
-/** Applies unvalidated push items as `actor`, in a transaction of their own. */
-export async function pushItems(
-  database: Database,
-  actor: Actor,
-  items: readonly unknown[],
-): Promise<PushResponse> {
-  const [response] = await commitPushes(database, [{ actor, entries: items.map(parsePushEntry) }]);
-  return response as PushResponse;
 }
