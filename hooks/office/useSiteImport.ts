@@ -39,7 +39,12 @@ export function useSiteImport(): SiteImport {
       setUploadFraction(0);
       // The server matches rows against its own sites, so it must have those made on this phone.
       await sync.requestSync();
-      setResult({ request, response: await sendImport(api, files, request, setUploadFraction) });
+      let response = await sendImport(api, files, request, setUploadFraction);
+      if (!request.dryRun && !response.saved) {
+        // A refused save counts nothing, and the preview needs the counts.
+        response = await sendImport(api, files, { ...request, dryRun: true }, setUploadFraction);
+      }
+      setResult({ request, response });
     },
   });
 
