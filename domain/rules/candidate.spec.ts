@@ -93,3 +93,15 @@ it.each(['c', 'Alternate C'])('reads the label %j as its letter', async (label) 
   await org.pushItem(org.surveyor, buildCandidateItem(org.siteId, { label }));
   expect(listLabels()).toEqual(['Primary', 'C']);
 });
+
+it('keeps a whole-record capture that predates a promotion', async () => {
+  const formerPrimary = org.getRecord('candidate', org.primaryId);
+  const [alternateId] = await addAlternates(1);
+  await org.pushItems(org.coordinator, buildPromotion(alternateId, 'A'));
+  const capture = { ...formerPrimary, surveyedLat: 39.75, surveyedLng: -105 };
+  await org.pushItem(org.surveyor, buildUpdateItem('candidate', org.primaryId, capture));
+  expect(org.getRecord('candidate', org.primaryId)).toMatchObject({
+    kind: 'alternate',
+    surveyedLat: 39.75,
+  });
+});

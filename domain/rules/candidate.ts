@@ -4,6 +4,7 @@ import { buildIdLookup, requireRecord } from '@/domain/rules/references';
 import type { Rule, WriteRequest } from '@/domain/rules/rule';
 import { RuleError, assertValid } from '@/domain/rules/rule-error';
 import type { UnitOfWork } from '@/domain/sync/unit-of-work';
+import { changesAnyField } from '@/domain/sync/write';
 
 /** The letters that none of the alternates among `candidates` uses. */
 export function listFreeLabels(candidates: readonly Candidate[]): string[] {
@@ -80,7 +81,15 @@ export const candidateRule: Rule<'candidate'> = {
   async apply(request, next) {
     await requireRecord(request, 'site', next.siteId, 'siteId');
     assertCompletePosition(next.surveyedLat, next.surveyedLng, 'surveyedLat');
-    return next;
+    // A capture that is sent as a whole record may predate a promotion, which it must not undo.
+    const { current, item } = request;
+    const isLoneCapture =
+      current !== null &&
+      !item.groupId &&
+      changesAnyField(current, next, ['surveyedLat', 'surveyedLng']);
+    return isLoneCapture && next.kind !== current.kind
+      ? { ...next, kind: current.kind, label: current.label }
+      : next;
   },
   finishGroup: (request, candidate) =>
     candidate.kind === 'primary'

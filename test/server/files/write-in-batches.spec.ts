@@ -76,6 +76,13 @@ describe('writeInBatches', () => {
     expect(await pullSiteCodes(cursor)).toEqual(['LATER']);
   });
 
+  it('hides no later write from a client that passes its own clock as since', async () => {
+    await writeAroundSync(ONE_HOUR_MS);
+    const since = new Date().toISOString();
+    await org.coordinator.seedItems([buildSiteItem({ code: 'LATER' })]);
+    expect(await pullSiteCodes(since)).toContain('LATER');
+  });
+
   it('stores no batch when a later one fails', async () => {
     const write = writeInBatches(server.database, org.id, ONE_HOUR_MS, async (_, writeBatch) => {
       await writeSite(writeBatch, 'BATCH-1');
