@@ -50,7 +50,10 @@ export const USER_ACTIONS: Weighted<Action> = {
       const duplicates = (await readEntries(context)).filter((entry) => entry.existingAsset);
       const { id, failedItem, existingAsset } = context.chooseValue(duplicates);
       await context.session.queue.mergeDuplicateAsset(id);
-      context.ledger.mergedAssetIds.set(failedItem.entityId, existingAsset.id);
+      context.ledger.merges.set(failedItem.entityId, {
+        existingId: existingAsset.id,
+        savedWriteCount: context.ledger.savedWrites.length,
+      });
     },
   ],
   deleteQueuedMessage: [

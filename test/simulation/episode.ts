@@ -1,5 +1,4 @@
-import fc from 'fast-check';
-import type { Role } from '@/domain/records/user';
+import FakeTimers from '@sinonjs/fake-timers';
 import { settleAll } from '@/utils/settle-all';
 import type { Cluster } from '@/test/simulation/cluster';
 import { healPhones, inspectPhones } from '@/test/simulation/heal';
@@ -13,22 +12,17 @@ import {
 import { Ledger } from '@/test/simulation/ledger';
 import { findLostWrites } from '@/test/simulation/lost-writes';
 import { TEMPLATE_FIELDS } from '@/test/simulation/operations/office';
-import { createScriptArbitrary, runAction, type Step } from '@/test/simulation/script';
+import { PHONE_ROLES, runAction, type Script } from '@/test/simulation/script';
 import { SimulatedPhone } from '@/test/simulation/simulated-phone';
 import { StepContext } from '@/test/simulation/step-context';
 import { buildCreateItem, buildJobItem, buildSiteItem } from '@/test/support/push-items';
 import { addTestUser, createTestOrg, signIn } from '@/test/support/server-org';
 
-/** The surveyor has two phones, and two installers share one. */
-const PHONE_ROLES: readonly Role[] = ['admin', 'coordinator', 'surveyor', 'surveyor', 'installer'];
+/** The app's timers advance with the steps, so a slow machine runs no more syncs than a fast one. */
+const STEP_DURATION_MS = 3;
 
-export type EpisodeOptions = {
-  readonly seed: number;
-  /** For each phone. */
-  readonly stepCount: number;
-  /** Changes a phone's device services before the app starts. */
-  readonly preparePhone?: (phone: SimulatedPhone) => void;
-};
+/** Changes a phone's device services before the app starts. */
+export type PreparePhone = (phone: SimulatedPhone) => void;
 
 async function seedOrg({ servers: [server] }: Cluster) {
   const { id, admin, coordinator, surveyor, installer } = await createTestOrg(server);
@@ -44,11 +38,12 @@ async function seedOrg({ servers: [server] }: Cluster) {
 
 /**
  * Five phones of a new org run their scripts at the same time. Then the faults end and the
- * invariants are checked. `seed` fixes the scripts; how they interleave varies between runs.
+ * invariants are checked. How the scripts interleave varies between runs.
  */
 export async function runEpisode(
   cluster: Cluster,
-  { seed, stepCount, preparePhone }: EpisodeOptions,
+  scripts: readonly Script[],
+  preparePhone?: PreparePhone,
 ) {
   const serverUrl = cluster.servers[0].url;
   const accounts = await seedOrg(cluster);
@@ -58,14 +53,15 @@ export async function runEpisode(
     const emails = accounts.filter(({ user }) => user.role === role).map(({ email }) => email);
     return new SimulatedPhone(cluster, ledger, index, emails);
   });
-  const [scripts] = fc.sample(
-    fc.tuple(...PHONE_ROLES.map((role) => createScriptArbitrary(role, stepCount))),
-    { seed, numRuns: 1 },
-  );
+  const timers = FakeTimers.install({
+    toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'],
+    shouldClearNativeTimers: true,
+  });
 
-  async function runScript(phone: SimulatedPhone, steps: readonly Step[]) {
+  async function runScript(phone: SimulatedPhone, steps: Script = []) {
     preparePhone?.(phone);
     for (const { action, numbers } of steps) {
+      timers.tick(STEP_DURATION_MS);
       await phone.recover();
       await runAction(action, new StepContext(cluster, ledger, phone, numbers));
     }

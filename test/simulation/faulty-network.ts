@@ -15,6 +15,8 @@ export const REQUEST_FAULT_NAMES = [
 
 /** One phone's path to the cluster. Requests alternate between the servers. */
 export class FaultyNetwork {
+  /** Counts conflicts too, since they add history. */
+  acceptedItemCount = 0;
   /** One entry for each coming request: the name of its fault, or null for none. */
   private plannedFaults: (string | null)[] = [];
   private readonly activeRequests = new Set<Promise<unknown>>();
@@ -86,6 +88,7 @@ export class FaultyNetwork {
       for (const [index, item] of JSON.parse(config.data).items.entries()) {
         this.ledger.exchanges.push({ phoneIndex: this.phoneIndex, item, result: results[index] });
       }
+      this.acceptedItemCount += results.filter(({ status }) => status !== 'rejected').length;
     }
     return response;
   };

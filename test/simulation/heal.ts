@@ -7,23 +7,33 @@ import type { SimulatedPhone } from '@/test/simulation/simulated-phone';
 import type { Violation } from '@/test/simulation/violation';
 import { signIn } from '@/test/support/server-org';
 
-/** A conflict on a submitted survey queues a new draft, so one sync may not empty the queue. */
-const MAX_SYNC_COUNT = 5;
+const MAX_SYNC_COUNT = 10;
+
+/**
+ * Syncs until the server accepts nothing more from `phone`. One sync can queue work for the next:
+ * a new draft after a conflict, or the retry of an item whose parent has just arrived.
+ */
+async function syncUntilSettled(phone: SimulatedPhone, email: string) {
+  for (let syncCount = 0; syncCount < MAX_SYNC_COUNT; syncCount += 1) {
+    const { acceptedItemCount } = phone.network;
+    const outcome = await phone.sync();
+    await phone.network.heal();
+    await phone.recover(email);
+    const hasPushed = phone.network.acceptedItemCount > acceptedItemCount;
+    if (outcome === 'completed' && !hasPushed && phone.status.pendingCount === 0) {
+      return;
+    }
+  }
+}
 
 /** Signs in each user of `phone` in turn, syncs, and calls `visit`. */
 async function visitAccounts(phone: SimulatedPhone, visit?: (email: string) => Promise<void>) {
   for (const email of phone.emails) {
-    await phone.recover();
+    await phone.recover(email);
     if (phone.store.getUser().email !== email) {
       await phone.switchUser(email);
     }
-    for (let syncCount = 0; syncCount < MAX_SYNC_COUNT; syncCount += 1) {
-      await phone.recover(email);
-      await phone.network.heal();
-      if ((await phone.sync()) === 'completed' && phone.status.pendingCount === 0) {
-        break;
-      }
-    }
+    await syncUntilSettled(phone, email);
     await visit?.(email);
   }
 }
@@ -88,6 +98,8 @@ export async function inspectPhones(phones: readonly SimulatedPhone[], serverUrl
       const uri = await phone.session.photos.findUri({ fileId, remoteUrl: null }, 'full');
       attentionFiles.set(fileId, uri === null ? null : readFileSync(uri));
     }
+    // Offline, so that no upload changes the server while other phones are compared with it.
+    phone.device.setOnline(false);
     await Promise.all(entries.toReversed().map(({ id }) => phone.session.queue.discard(id)));
     violations.push(...(await findDivergence(phone, serverUrl, email)));
   }
@@ -95,5 +107,7 @@ export async function inspectPhones(phones: readonly SimulatedPhone[], serverUrl
   await Promise.all(
     phones.map((phone) => visitAccounts(phone, (email) => inspectAccount(phone, email))),
   );
+  // The photo of a discarded deletion needs its file on the server after all.
+  await healPhones(phones);
   return { attentionItems, attentionFiles, violations };
 }

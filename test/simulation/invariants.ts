@@ -83,7 +83,7 @@ export function findBrokenConstraints(server: Changes): Violation[] {
 }
 
 export async function findDamagedPhotos(
-  { photoBytes }: Ledger,
+  { photoBytes, exchanges }: Ledger,
   server: Changes,
   users: readonly TestUser[],
   attentionFiles: ReadonlyMap<string, Buffer | null>,
@@ -109,6 +109,7 @@ export async function findDamagedPhotos(
         fileId,
         byteCount: content?.length,
         photos: server.photo.filter((photo) => photo.fileId === fileId),
+        exchanges: exchanges.filter(({ item }) => item.entityId === fileId),
       },
     }));
 }

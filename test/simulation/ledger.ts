@@ -7,6 +7,11 @@ type Exchange = {
   readonly item: PushItem;
   readonly result: PushResult;
 };
+type Merge = {
+  readonly existingId: string;
+  /** The length of `savedWrites` at the time of the merge. */
+  readonly savedWriteCount: number;
+};
 
 export const MARKER_PATTERN = /\[w\d+\]/;
 
@@ -18,8 +23,8 @@ export class Ledger {
   readonly undeterminedWrites: Write[] = [];
   /** What users chose to discard or to delete before it was sent. */
   readonly discardedWrites: Write[] = [];
-  /** The id of the existing asset by the id of each merged duplicate. */
-  readonly mergedAssetIds = new Map<string, string>();
+  /** By the id of each merged duplicate. */
+  readonly merges = new Map<string, Merge>();
   readonly photoBytes = new Map<string, Buffer>();
   /** Every result that a server sent, whether or not it reached the phone. */
   readonly exchanges: Exchange[] = [];

@@ -42,18 +42,31 @@ export function findLostWrites(
   const exchanges = groupBy(ledger.exchanges, ({ item }) => formatRecordKey(item));
   const writesByRecord = groupBy(ledger.savedWrites, formatRecordKey);
 
+  /** The key of the written record, and of the record that it was merged into. */
+  function listRecordKeys({ entity, entityId }: SavedWrite) {
+    const merge = ledger.merges.get(entityId);
+    const ids = merge ? [entityId, merge.existingId] : [entityId];
+    return ids.map((id) => formatRecordKey({ entity, entityId: id }));
+  }
+
+  function listExchanges(write: SavedWrite) {
+    return listRecordKeys(write).flatMap((key) => exchanges.get(key) ?? []);
+  }
+
+  function listOwnExchanges(write: SavedWrite) {
+    return listExchanges(write).filter(({ phoneIndex }) => phoneIndex === write.phoneIndex);
+  }
+
   function isKept(write: SavedWrite) {
-    const ids = [write.entityId, ledger.mergedAssetIds.get(write.entityId)];
-    return ids
-      .flatMap((entityId) => traces.get(formatRecordKey({ ...write, entityId })) ?? [])
+    return listRecordKeys(write)
+      .flatMap((key) => traces.get(key) ?? [])
       .some(({ payload }) =>
         write.op === 'delete' ? Boolean(payload.deletedAt) : containsWrite(payload, write),
       );
   }
 
   function listResults(write: SavedWrite) {
-    return (exchanges.get(formatRecordKey(write)) ?? [])
-      .filter(({ phoneIndex }) => phoneIndex === write.phoneIndex)
+    return listOwnExchanges(write)
       .filter(({ item }) =>
         write.op === 'delete' ? item.op === 'delete' : containsWrite(item.payload, write),
       )
@@ -62,9 +75,17 @@ export function findLostWrites(
 
   function listLaterWrites(write: SavedWrite) {
     const writes = writesByRecord.get(formatRecordKey(write));
-    return writes
-      .slice(writes.indexOf(write) + 1)
-      .filter(({ phoneIndex }) => phoneIndex === write.phoneIndex);
+    const merge = ledger.merges.get(write.entityId);
+    const writesAfterMerge = merge
+      ? ledger.savedWrites
+          .slice(merge.savedWriteCount)
+          .filter(
+            ({ entity, entityId }) => entity === write.entity && entityId === merge.existingId,
+          )
+      : [];
+    return [...writes.slice(writes.indexOf(write) + 1), ...writesAfterMerge].filter(
+      ({ phoneIndex }) => phoneIndex === write.phoneIndex,
+    );
   }
 
   /** History leaves out push tokens, deletions and drafts, so there a newer write leaves no trace. */
@@ -80,24 +101,21 @@ export function findLostWrites(
       : (isSharedDraft || 'pushToken' in write.payload) && statuses.includes('ok');
   }
 
-  /** The server refused the value, and the user replaced it, by an edit or by merging a duplicate. */
+  /** The user replaced a value that the server refused, or an unsent fix of a refused record. */
   function wasCorrected(write: SavedWrite) {
     const [field] = Object.keys(write.payload);
-    const mergedWrites = ledger.savedWrites.filter(
-      ({ entityId, phoneIndex }) =>
-        phoneIndex === write.phoneIndex && ledger.mergedAssetIds.get(entityId) === write.entityId,
-    );
+    const results = listResults(write);
+    const recordResults = listOwnExchanges(write).map(({ result }) => result);
     return (
-      listResults(write).some(({ status }) => status === 'rejected') &&
-      [...listLaterWrites(write), ...mergedWrites].some(({ payload }) => field in payload)
+      (results.length > 0 ? results : recordResults).some(({ status }) => status === 'rejected') &&
+      listLaterWrites(write).some(({ payload }) => field in payload)
     );
   }
 
   /** The user's other phone submitted the survey. The answers are copied unless the user deleted them. */
   function wasCopiedToDraft(write: SavedWrite) {
-    const wasRefused = (exchanges.get(formatRecordKey(write)) ?? []).some(
-      ({ phoneIndex, result }) =>
-        phoneIndex === write.phoneIndex && result.problems?.[0].code === 'survey_submitted',
+    const wasRefused = listOwnExchanges(write).some(
+      ({ result }) => result.problems?.[0].code === 'survey_submitted',
     );
     return (
       wasRefused &&
@@ -116,6 +134,6 @@ export function findLostWrites(
     )
     .map((write) => ({
       kind: 'lost',
-      details: { write, exchanges: exchanges.get(formatRecordKey(write)) },
+      details: { write, laterWrites: listLaterWrites(write), exchanges: listExchanges(write) },
     }));
 }

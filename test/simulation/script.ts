@@ -16,7 +16,17 @@ import {
 
 const NUMBERS_PER_STEP = 5;
 
-export type Step = { readonly action: Action; readonly numbers: readonly number[] };
+/** The surveyor has two phones, and two installers share one. */
+export const PHONE_ROLES: readonly Role[] = [
+  'admin',
+  'coordinator',
+  'surveyor',
+  'surveyor',
+  'installer',
+];
+
+type Step = { readonly action: Action; readonly numbers: readonly number[] };
+export type Script = readonly Step[];
 
 function recordSavedWrites({ ledger, phone }: StepContext, writes: readonly Write[]) {
   ledger.savedWrites.push(...writes.map((write) => ({ ...write, phoneIndex: phone.index })));
@@ -68,14 +78,15 @@ function listOperations(role: Role): Weighted<Operation> {
   };
 }
 
-/** The steps of one phone whose user has `role`. */
-export function createScriptArbitrary(role: Role, stepCount: number): fc.Arbitrary<Step[]> {
-  const actions = [
-    ...Object.entries(listOperations(role)).map(
-      ([name, [weight, operation]]) => [weight, toAction(name, operation)] as const,
-    ),
-    ...Object.values({ ...USER_ACTIONS, ...FAULT_ACTIONS }),
-  ];
+export function listActions(role: Role): Weighted<Action> {
+  const operationEntries = Object.entries(listOperations(role)).map(
+    ([name, [weight, operation]]) => [name, [weight, toAction(name, operation)]],
+  );
+  return { ...Object.fromEntries(operationEntries), ...USER_ACTIONS, ...FAULT_ACTIONS };
+}
+
+function createScriptArbitrary(role: Role, stepCount: number): fc.Arbitrary<Script> {
+  const actions = Object.values(listActions(role));
   const step = fc.record({
     // fast-check takes whole weights.
     action: fc.oneof(
@@ -87,6 +98,12 @@ export function createScriptArbitrary(role: Role, stepCount: number): fc.Arbitra
     numbers: fc.array(fc.nat(), { minLength: NUMBERS_PER_STEP, maxLength: NUMBERS_PER_STEP }),
   });
   return fc.noBias(fc.array(step, { minLength: stepCount, maxLength: stepCount }));
+}
+
+/** A script of `stepCount` steps for each of `PHONE_ROLES`. */
+export function generateScripts(seed: number, stepCount: number): Script[] {
+  const arbitraries = PHONE_ROLES.map((role) => createScriptArbitrary(role, stepCount));
+  return fc.sample(fc.tuple(...arbitraries), { seed, numRuns: 1 })[0];
 }
 
 /** A step may be refused by a rule, or interrupted by a crash or a sign-out. Any other error is a bug. */

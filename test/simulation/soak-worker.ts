@@ -1,13 +1,16 @@
 import { startCluster } from '@/test/simulation/cluster';
-import { runEpisode, type EpisodeOptions } from '@/test/simulation/episode';
+import { runEpisode } from '@/test/simulation/episode';
+import { generateScripts } from '@/test/simulation/script';
+
+const STEP_COUNT = 800;
 
 const cluster = startCluster();
 
-process.on('message', async (options: EpisodeOptions) => {
+process.on('message', async (seed: number) => {
   try {
-    process.send({ episode: await runEpisode(await cluster, options) });
+    process.send({ episode: await runEpisode(await cluster, generateScripts(seed, STEP_COUNT)) });
   } catch (error) {
-    console.error(`seed ${options.seed}:`, error);
+    console.error(`seed ${seed}:`, error);
     process.send({ episode: null });
   }
 });

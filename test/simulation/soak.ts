@@ -1,18 +1,23 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Violation } from '@/test/simulation/violation';
 import { groupBy } from '@/utils/group-by';
 
-const STEP_COUNT = 800;
+/** Each worker opens up to 10 PostgreSQL connections. */
+const MAX_DEFAULT_WORKER_COUNT = 4;
 const OPERATIONS_PER_FAULT = 10;
 
 const { values: options } = parseArgs({
   options: {
     seed: { type: 'string', default: '1' },
     operations: { type: 'string', default: '100000' },
-    workers: { type: 'string', default: '2' },
+    workers: {
+      type: 'string',
+      default: String(Math.min(availableParallelism(), MAX_DEFAULT_WORKER_COUNT)),
+    },
   },
 });
 const minOperationCount = Number(options.operations);
@@ -34,7 +39,7 @@ async function runWorker() {
   const worker = fork(join(__dirname, 'soak-worker.ts'));
   while (!isComplete() && !hasEpisodeThrown) {
     const seed = nextSeed++;
-    worker.send({ seed, stepCount: STEP_COUNT });
+    worker.send(seed);
     const [{ episode }] = await once(worker, 'message');
     hasEpisodeThrown ||= episode === null;
     if (episode) {
