@@ -37,9 +37,23 @@ function drawGateway(x: number): string {
     </g>`;
 }
 
+function drawMeter(x: number): string {
+  return `
+    <rect width="1200" height="900" fill="#a4614a"/>
+    <path d="M600 0V900" stroke="#c9a898" stroke-width="1200" stroke-dasharray="8 82"/>
+    <g transform="translate(${x})">
+      <path d="M-70 0V900M80 700V900" stroke="#8b929c" stroke-width="44"/>
+      <rect x="-200" y="170" width="400" height="560" rx="20" fill="#c3c8cf"/>
+      <circle cy="380" r="125" fill="#f4f7fa" stroke="#7b828c" stroke-width="20"/>
+      <rect x="-70" y="345" width="140" height="50" fill="#37474f"/>
+      <path d="M0 570 55 665H-55Z" fill="#facc15"/>
+    </g>`;
+}
+
 const SCENES: Partial<Record<PhotoCategory, (x: number) => string>> = {
   mount: drawMount,
   equipment: drawGateway,
+  power: drawMeter,
 };
 
 /** A drawn JPEG that suits `category`. Each `variant` looks a little different. */

@@ -22,7 +22,7 @@ const STATUS_SEQUENCE: readonly JobStatus[] = [
   'approved',
   'cancelled',
 ];
-const FIRST_SURVEYOR_SITE_COUNT = 24;
+const FIRST_SURVEYOR_SITE_COUNT = 20;
 
 async function seedSites(serverUrl: string): Promise<void> {
   const signIn = (name: AccountName): Promise<SeedClient> =>

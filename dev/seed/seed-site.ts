@@ -29,11 +29,11 @@ function toPlannedFields({ lat, lng }: Point): { plannedLat: number; plannedLng:
   return { plannedLat: lat, plannedLng: lng };
 }
 
-/** A working hour of a past day. Approved jobs are spread over the last weeks. */
+/** A working hour of a past day. Approvals grow more frequent towards today. */
 function getVisitDate(status: JobStatus, siteIndex: number): Date {
   const daysAgoByStatus: Partial<Record<JobStatus, number>> = {
     returned: 2,
-    approved: siteIndex - 13,
+    approved: 2 + Math.floor((siteIndex - 16) ** 2 / 16),
   };
   const day = startOfDay(addDays(new Date(), -(daysAgoByStatus[status] ?? 1)));
   return addMinutes(day, 9 * 60 + ((siteIndex * 67) % 420));
@@ -135,9 +135,15 @@ export async function seedSite(plan: SitePlan): Promise<void> {
           overrideReason: 'The lot was closing, so I submitted from the truck.',
         }
       : visit.position;
-  await crew.pushWrites([buildJobMove(jobId, 'submitted', { gpsAccuracyM: 5, ...location })], date);
+  await crew.pushWrites(
+    [buildJobMove(jobId, 'submitted', { gpsAccuracyM: 5, ...location })],
+    addMinutes(date, 50),
+  );
   if (status !== 'submitted') {
     const reviewNote = status === 'returned' ? RETURN_NOTES[type] : null;
-    await coordinator.pushWrites([buildJobMove(jobId, status, { reviewNote })], addDays(date, 1));
+    await coordinator.pushWrites(
+      [buildJobMove(jobId, status, { reviewNote })],
+      addMinutes(date, 29 * 60),
+    );
   }
 }

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { hasLowSpan, seedViolation } from '@/dev/seed/seed-violation';
 import type { Visit } from '@/dev/seed/visit';
 import type { FormTemplate } from '@/domain/records/form-template';
+import type { PhotoCategory } from '@/domain/records/photo';
 import type { Answers } from '@/domain/records/survey-response';
 import { buildCreate } from '@/domain/sync/write';
-
-function hasLowSpan(siteIndex: number): boolean {
-  return siteIndex % 8 === 5;
-}
 
 function buildAnswers(siteIndex: number): Answers {
   return {
@@ -54,7 +52,7 @@ export async function seedSurvey(
   template: FormTemplate,
   isSubmitted: boolean,
 ): Promise<void> {
-  const { siteIndex, siteId, candidateId, jobId, crew, position, date } = visit;
+  const { siteIndex, candidateId, jobId, crew, position, date } = visit;
   const surveyId = randomUUID();
   const values = Object.fromEntries(
     Object.entries(buildAnswers(siteIndex)).filter(([key]) =>
@@ -82,42 +80,18 @@ export async function seedSurvey(
     date,
   );
 
-  if (hasLowSpan(siteIndex)) {
-    const violationId = randomUUID();
-    await crew.pushWrites(
-      [
-        buildCreate('violation', violationId, {
-          siteId,
-          candidateId,
-          category: 'clearance',
-          severity: siteIndex % 3 === 0 ? 'medium' : 'high',
-          reference: `Pole ${values.poleTag}`,
-          description: 'Mid-span is 4.4 m over the road; 4.72 m is required.',
-        }),
-      ],
-      date,
-    );
-    await crew.addPhoto(
-      { parentType: 'violation', parentId: violationId, category: 'overview', ...position },
-      date,
-    );
-  }
-  const addPhoto = (category: 'overview' | 'mount'): Promise<string> =>
+  await seedViolation(visit, `Pole ${values.poleTag}`);
+  const addPhoto = (fieldKey: string, category: PhotoCategory): Promise<string> =>
     crew.addPhoto(
-      {
-        parentType: 'survey',
-        parentId: surveyId,
-        fieldKey: `${category}Photo`,
-        category,
-        ...position,
-      },
+      { parentType: 'survey', parentId: surveyId, fieldKey, category, ...position },
       date,
     );
-  values.overviewPhoto = [await addPhoto('overview')];
+  values.overviewPhoto = [await addPhoto('overviewPhoto', 'overview')];
   if (!isSubmitted) {
     return;
   }
-  values.mountPhoto = [await addPhoto('mount')];
+  values.mountPhoto = [await addPhoto('mountPhoto', 'mount')];
+  values.powerPhoto = [await addPhoto('powerPhoto', 'power')];
   values.verdict = 'viable';
   const payload = { status: 'submitted', values, ...position, gpsAccuracyM: 4 };
   await crew.pushWrites(
