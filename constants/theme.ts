@@ -12,6 +12,7 @@ const LIGHT_COLORS = {
   hairline: '#E4E4E7',
   outline: '#C4C4CC',
   track: '#E4E4E7',
+  selectedSegment: '#FFFFFF',
   /** For icons and switches. Text takes `accent`, which is readable in sunlight. */
   icon: '#1687E8',
   accent: '#0B6BC2',
@@ -40,6 +41,7 @@ const DARK_COLORS: Colors = {
   hairline: '#303036',
   outline: '#52525B',
   track: '#303036',
+  selectedSegment: '#52525B',
   icon: '#4DA8F5',
   accent: '#6CB8F7',
   accentTint: '#10283D',
@@ -75,6 +77,7 @@ export const FIXED_COLORS = {
   scrim: 'rgba(0, 0, 0, 0.65)',
   highlight: 'rgba(255, 255, 255, 0.12)',
   badge: '#DC2626',
+  neutralRing: '#A1A1AA',
   darkSurface: '#27272A',
   signInGradient: ['#000000', '#18181B'],
   bannerGradient: ['#0B6BC2', '#0E5CAB', '#0A2E55'],
@@ -106,6 +109,9 @@ export const TEXT_STYLES = {
   mono: { fontFamily: FONTS.mono, fontSize: 14, lineHeight: 21 },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Limits on the phone's text size. `fixed` text does not scroll, and takes room from the content. */
+export const MAX_FONT_SCALES = { content: 2, fixed: 1.5 } as const;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADII = { pill: 7, input: 10, card: 14, dialog: 16, banner: 20, round: 999 } as const;

@@ -31,6 +31,10 @@ export function useDateFormat(): DateFormat {
     return format(day, isSameYear(day, store.getNow()) ? monthDayPattern : 'PP', { locale });
   }
 
+  function formatTime(instant: string): string {
+    return format(instant, 'p', { locale });
+  }
+
   function formatTimeAgo(instant: string): string {
     const now = store.getNow();
     return Date.parse(now) - Date.parse(instant) < MINUTE_MS
@@ -42,8 +46,8 @@ export function useDateFormat(): DateFormat {
     // parseISO reads a date without a time as local midnight; `new Date` would read it as UTC.
     formatCalendarDate: (date) => format(parseISO(date), 'PP', { locale }),
     formatShortDate,
-    formatDateTime: (instant) => format(instant, 'PP, p', { locale }),
-    formatTime: (instant) => format(instant, 'p', { locale }),
+    formatDateTime: (instant) => `${formatShortDate(instant)}, ${formatTime(instant)}`,
+    formatTime,
     formatTimeAgo,
   };
 }

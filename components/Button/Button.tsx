@@ -4,7 +4,14 @@ import { Touchable } from '@/components/Button/Touchable';
 import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
 import type { IconName } from '@/constants/icon-name';
-import { FILLS, RADII, SPACING, TOUCH_TARGET, type ColorName } from '@/constants/theme';
+import {
+  FILLS,
+  MAX_FONT_SCALES,
+  RADII,
+  SPACING,
+  TOUCH_TARGET,
+  type ColorName,
+} from '@/constants/theme';
 import { createStyles } from '@/hooks/theme/createStyles';
 import { useColors } from '@/hooks/theme/useColors';
 import { useAction, type Action } from '@/hooks/useAction';
@@ -57,7 +64,12 @@ export function Button({
     >
       {hasSpinner && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!hasSpinner && icon && <Icon name={icon} size={20} color={color} />}
-      <AppText variant="bodyStrong" color={color} style={styles.label}>
+      <AppText
+        maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
+        variant="bodyStrong"
+        color={color}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/Text/AppText';
-import { FILLS, FIXED_COLORS, RADII, SPACING } from '@/constants/theme';
+import { FILLS, FIXED_COLORS, MAX_FONT_SCALES, RADII, SPACING } from '@/constants/theme';
 
 type ViewfinderProps = {
   readonly guidance: string;
@@ -15,7 +15,13 @@ export function Viewfinder({ guidance, isWarning, children }: ViewfinderProps): 
     <View style={styles.frame}>
       {children}
       <View style={[styles.guidance, isWarning && styles.warning]}>
-        <AppText aria-live="polite" variant="bodyStrong" color="onFill" style={styles.text}>
+        <AppText
+          maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
+          aria-live="polite"
+          variant="bodyStrong"
+          color="onFill"
+          style={styles.text}
+        >
           {guidance}
         </AppText>
       </View>

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Field, type FieldProps } from '@/components/Input/Field';
 import { AppText } from '@/components/Text/AppText';
-import { FONTS, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { FONTS, MAX_FONT_SCALES, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyles } from '@/hooks/theme/createStyles';
 import { useColors } from '@/hooks/theme/useColors';
 
@@ -54,6 +54,7 @@ export function TextField({
             autoCorrect={!isMono}
             // iOS scrolls a multiline input clear of the keyboard only if it does not scroll itself.
             scrollEnabled={false}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.content}
             placeholderTextColor={colors.placeholder}
             {...inputProps}
             onChangeText={onChange}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
-import { RADII, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADII, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/theme/createStyles';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -17,7 +17,12 @@ export function OfflineBanner(): ReactElement | null {
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline" size={16} color="onInk" />
-      <AppText variant="captionStrong" color="onInk" style={styles.text}>
+      <AppText
+        maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
+        variant="captionStrong"
+        color="onInk"
+        style={styles.text}
+      >
         {t('offlineBanner')}
       </AppText>
     </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { IconButton } from '@/components/Button/IconButton';
 import { Icon } from '@/components/Text/Icon';
-import { FONTS, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { FONTS, MAX_FONT_SCALES, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyles } from '@/hooks/theme/createStyles';
 import { useColors } from '@/hooks/theme/useColors';
 
@@ -25,6 +25,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         role="searchbox"
         aria-label={label}
         placeholder={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.content}
         placeholderTextColor={colors.placeholder}
         value={value}
         onChangeText={onChange}

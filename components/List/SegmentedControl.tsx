@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, type LayoutChangeEvent } from 'react-native';
 import { Touchable } from '@/components/Button/Touchable';
 import { CountBadge } from '@/components/Status/CountBadge';
 import { AppText } from '@/components/Text/AppText';
@@ -25,8 +25,19 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+
+  // A link can select a segment that large text has pushed out of view.
+  function revealSegment({ nativeEvent }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - TOUCH_TARGET),
+      animated: false,
+    });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -41,6 +52,7 @@ export function SegmentedControl<Value extends string>({
             key={segment.value}
             role="tab"
             aria-selected={isSelected}
+            onLayout={isSelected ? revealSegment : undefined}
             onPress={() => onChange(segment.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
@@ -71,5 +83,5 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 4,
     borderColor: colors.track,
   },
-  selected: { backgroundColor: colors.card },
+  selected: { backgroundColor: colors.selectedSegment },
 }));

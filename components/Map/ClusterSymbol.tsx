@@ -1,29 +1,29 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { StatusRing, type StatusCounts } from '@/components/Status/StatusRing';
 import { AppText } from '@/components/Text/AppText';
-import { FILLS, FIXED_COLORS, RADII } from '@/constants/theme';
+import { FIXED_COLORS, RADII } from '@/constants/theme';
 
-export function ClusterSymbol({ pinCount }: { readonly pinCount: number }): ReactElement {
+type ClusterSymbolProps = { readonly pinCount: number; readonly statusCounts: StatusCounts };
+
+export function ClusterSymbol({ pinCount, statusCounts }: ClusterSymbolProps): ReactElement {
   return (
-    <View aria-hidden style={[styles.circle, pinCount >= 100 && styles.large]}>
-      <AppText variant="tag" allowFontScaling={false} style={styles.count}>
-        {pinCount < 1000 ? pinCount : `${Math.round(pinCount / 1000)}k`}
-      </AppText>
+    <View style={styles.disc}>
+      <StatusRing
+        counts={statusCounts}
+        size={pinCount < 100 ? 40 : 44}
+        thickness={6}
+        trackColor={FIXED_COLORS.neutralRing}
+      >
+        <AppText variant="tag" allowFontScaling={false} style={styles.count}>
+          {pinCount < 1000 ? pinCount : `${Math.round(pinCount / 1000)}k`}
+        </AppText>
+      </StatusRing>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  circle: {
-    width: 38,
-    height: 38,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.round,
-    borderWidth: 3,
-    borderColor: FILLS.blue,
-    backgroundColor: FIXED_COLORS.white,
-  },
-  large: { width: 44, height: 44 },
+  disc: { padding: 2, borderRadius: RADII.round, backgroundColor: FIXED_COLORS.white },
   count: { color: FIXED_COLORS.black },
 });

@@ -5,7 +5,11 @@ import { POSITION_SYMBOL_SIZE_PX, PositionSymbol } from '@/components/Map/Positi
 import { MARKER_Z_INDEXES, getPinAppearance } from '@/constants/map-style';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { getPlannedPoint, toPoint, type Point } from '@/domain/geo/point';
-import { findRepresentativePin, getAnchorPin } from '@/domain/map/cluster-members';
+import {
+  countSiteStatuses,
+  findRepresentativePin,
+  getAnchorPin,
+} from '@/domain/map/cluster-members';
 import type { Cluster } from '@/domain/map/cluster-pins';
 import type { MapPin } from '@/domain/map/map-pin';
 import type { Candidate } from '@/domain/records/candidate';
@@ -76,11 +80,12 @@ export function buildClusterMarker(
   const { pinCount } = cluster;
   const pin = findRepresentativePin(cluster);
   if (!pin) {
+    const statusCounts = countSiteStatuses(cluster);
     return {
-      key: `cluster:${getAnchorPin(cluster).id}:${pinCount}`,
+      key: `cluster:${getAnchorPin(cluster).id}:${pinCount}:${JSON.stringify(statusCounts)}`,
       point: cluster,
       accessibilityLabel: t('cluster', { count: pinCount }),
-      content: <ClusterSymbol pinCount={pinCount} />,
+      content: <ClusterSymbol pinCount={pinCount} statusCounts={statusCounts} />,
       sizePx: TOUCH_TARGET,
       zIndex: MARKER_Z_INDEXES.pin,
     };

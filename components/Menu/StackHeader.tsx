@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/Button/IconButton';
 import { AppText } from '@/components/Text/AppText';
-import { SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { MAX_FONT_SCALES, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';
 
 export type HeaderProps = {
@@ -20,11 +20,23 @@ export function StackHeader({ title, subtitle, actions }: HeaderProps): ReactEle
     <View style={styles.header}>
       <IconButton icon="chevron-back" label={t('back')} onPress={goBack} />
       <View style={styles.titles}>
-        <AppText role="heading" variant="rowTitle" numberOfLines={2} style={styles.title}>
+        <AppText
+          maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
+          role="heading"
+          variant="rowTitle"
+          numberOfLines={2}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="caption" color="secondary" numberOfLines={1} style={styles.title}>
+          <AppText
+            maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
+            variant="caption"
+            color="secondary"
+            numberOfLines={1}
+            style={styles.title}
+          >
             {subtitle}
           </AppText>
         )}

@@ -3,12 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { InboxButton } from '@/components/Menu/InboxButton';
 import type { HeaderProps } from '@/components/Menu/StackHeader';
 import { AppText } from '@/components/Text/AppText';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALES, SPACING } from '@/constants/theme';
 
 export function TabHeader({ title, actions }: HeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText
+        maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
+        role="heading"
+        variant="title"
+        style={styles.title}
+      >
         {title}
       </AppText>
       {actions}

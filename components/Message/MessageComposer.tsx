@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { IconButton } from '@/components/Button/IconButton';
 import { PhotoImage } from '@/components/Photo/PhotoImage';
 import { AppText } from '@/components/Text/AppText';
-import { SPACING, TEXT_STYLES, TOUCH_TARGET } from '@/constants/theme';
+import { MAX_FONT_SCALES, SPACING, TEXT_STYLES, TOUCH_TARGET } from '@/constants/theme';
 import { buildMessageWrites } from '@/domain/messages/message-writes';
 import type { PhotoSource } from '@/domain/records/photo';
 import { EMPTY_DRAFT, useMessageDraft } from '@/hooks/messages/useMessageDraft';
@@ -73,6 +73,7 @@ export function MessageComposer({ siteId, onSent }: MessageComposerProps): React
           multiline
           aria-label={t('composer.label')}
           placeholder={t('composer.label')}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.content}
           placeholderTextColor={colors.placeholder}
           value={text}
           onChangeText={(typedText) => updateDraft({ text: typedText })}

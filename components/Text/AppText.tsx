@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { TEXT_STYLES, type ColorName, type TextVariant } from '@/constants/theme';
+import { MAX_FONT_SCALES, TEXT_STYLES, type ColorName, type TextVariant } from '@/constants/theme';
 import { useColors } from '@/hooks/theme/useColors';
 
 type AppTextProps = TextProps & { readonly variant?: TextVariant; readonly color?: ColorName };
@@ -12,5 +12,11 @@ export function AppText({
   ...props
 }: AppTextProps): ReactElement {
   const colors = useColors();
-  return <Text {...props} style={[TEXT_STYLES[variant], { color: colors[color] }, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES.content}
+      {...props}
+      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+    />
+  );
 }

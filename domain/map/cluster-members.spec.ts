@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { offsetPoint } from '@/domain/geo/point';
-import { findExpansionRegion, findRepresentativePin } from '@/domain/map/cluster-members';
+import {
+  countSiteStatuses,
+  findExpansionRegion,
+  findRepresentativePin,
+} from '@/domain/map/cluster-members';
 import { clusterPins } from '@/domain/map/cluster-pins';
 import { MAP_LAYERS } from '@/domain/map/map-pin';
 import { PinIndex } from '@/domain/map/pin-index';
@@ -50,5 +54,16 @@ describe('findExpansionRegion', () => {
   it('returns null at the highest zoom', () => {
     const [cluster] = buildClusters([buildPin('asset'), buildPin('asset', 10)]);
     expect(findExpansionRegion(cluster, toViewport(fitRegion([ORIGIN], 20), SIZE))).toBeNull();
+  });
+});
+
+describe('countSiteStatuses', () => {
+  it('counts only the sites that have a job', () => {
+    const sites = ['assigned', 'returned', 'assigned', null].map((variant) => ({
+      ...buildPin('site'),
+      variant,
+    }));
+    const [cluster] = buildClusters([...sites, { ...buildPin('asset'), variant: 'radio' }]);
+    expect(countSiteStatuses(cluster)).toEqual({ assigned: 2, returned: 1 });
   });
 });

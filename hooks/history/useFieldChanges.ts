@@ -10,6 +10,9 @@ import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useUnits } from '@/hooks/useUnits';
 import { loadHistoryReferences } from '@/services/queries/history';
 
+/** A review shows these on its map. */
+const SUBMIT_POSITION_FIELDS = ['lat', 'lng'];
+
 type FieldChange = {
   readonly key: string;
   readonly label: string;
@@ -66,9 +69,11 @@ export function useFieldChanges(entry: HistoryEntry): FieldChange[] {
     );
   }
 
-  const fieldChanges = Object.entries(t('fields', { returnObjects: true })).map(([field, label]) =>
-    buildChange(`record.${field}`, label, (values) => formatField(field, values[field])),
-  );
+  const fieldChanges = Object.entries(t('fields', { returnObjects: true }))
+    .filter(([field]) => entry.entity !== 'job' || !SUBMIT_POSITION_FIELDS.includes(field))
+    .map(([field, label]) =>
+      buildChange(`record.${field}`, label, (values) => formatField(field, values[field])),
+    );
   const answerChanges = references?.template ? listAnswerChanges(references.template) : [];
   return [...fieldChanges, ...answerChanges].filter(
     ({ previousText, text }) => previousText !== text,

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { AssetRow } from '@/components/Asset/AssetRow';
 import { Screen } from '@/components/Layout/Screen';
 import { ListControls } from '@/components/List/ListControls';
-import { RowList } from '@/components/List/RowList';
+import { QueryList } from '@/components/List/QueryList';
 import { SearchField } from '@/components/List/SearchField';
 import { EmptyState } from '@/components/State/EmptyState';
 import { FirstSyncBanner } from '@/components/State/FirstSyncBanner';
-import { QueryView } from '@/components/State/QueryView';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { searchAssets } from '@/services/queries/asset-search';
 
@@ -26,23 +25,19 @@ export function AssetSearchScreen(): ReactElement {
         <SearchField label={t('search.field')} value={search} onChange={setSearch} />
         <FirstSyncBanner />
       </ListControls>
-      <QueryView query={query}>
-        {(results) => (
-          <RowList
-            data={results}
-            keyExtractor={({ asset }) => asset.id}
-            renderItem={({ item }) => <AssetRow {...item} />}
-            onEndReached={loadMore}
-            ListEmptyComponent={
-              <EmptyState
-                icon="search"
-                title={t(`search.${emptyKey}.title`)}
-                message={t(`search.${emptyKey}.message`)}
-              />
-            }
+      <QueryList
+        query={query}
+        keyExtractor={({ asset }) => asset.id}
+        renderItem={({ item }) => <AssetRow {...item} />}
+        onEndReached={loadMore}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title={t(`search.${emptyKey}.title`)}
+            message={t(`search.${emptyKey}.message`)}
           />
-        )}
-      </QueryView>
+        }
+      />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card/Card';
 import { RowGroup } from '@/components/Card/RowGroup';
 import { SwitchRow } from '@/components/Card/SwitchRow';
 import { Controlled } from '@/components/Input/Controlled';
-import { DateField } from '@/components/Input/DateField';
+import { DueDateField } from '@/components/Job/DueDateField';
 import { JobTypeField } from '@/components/Job/JobTypeField';
 import { AssigneeField } from '@/components/Picker/AssigneeField';
 import { Banner } from '@/components/Status/Banner';
@@ -17,7 +17,6 @@ import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import type { Selection } from '@/hooks/office/useSelection';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useSession } from '@/hooks/useSession';
-import { useToday } from '@/hooks/useToday';
 import { listSitesWithUnfinishedJob } from '@/services/queries/assignable-sites';
 import { showSuccessToast } from '@/store/toasts';
 
@@ -36,7 +35,6 @@ export function AssignForm({ selection }: { readonly selection: Selection }): Re
   const { selectedIds, finishSelection } = selection;
   const { t } = useTranslation(['office', 'jobs']);
   const { store } = useSession();
-  const today = useToday();
   const defaultValues: FormValues = {
     type: null,
     assigneeId: null,
@@ -82,14 +80,7 @@ export function AssignForm({ selection }: { readonly selection: Selection }): Re
           )}
         </Controlled>
         <Controlled control={control} name="dueDate">
-          {(input) => (
-            <DateField
-              {...input}
-              isRequired
-              label={t('jobs:fields.dueDate')}
-              warning={input.value < today ? t('jobs:editor.pastDate') : null}
-            />
-          )}
+          {(input) => <DueDateField {...input} />}
         </Controlled>
       </Card>
       {duplicates.length > 0 && (

@@ -2,7 +2,7 @@ import { useId, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListControls } from '@/components/List/ListControls';
 import { ListRow } from '@/components/List/ListRow';
-import { RowList } from '@/components/List/RowList';
+import { QueryList } from '@/components/List/QueryList';
 import { SearchField } from '@/components/List/SearchField';
 import { AssignForm } from '@/components/screens/Assign/AssignForm';
 import { SelectionBar } from '@/components/screens/Assign/SelectionBar';
@@ -10,7 +10,6 @@ import { SelectionScreen } from '@/components/screens/Assign/SelectionScreen';
 import { NoSitesState } from '@/components/Site/NoSitesState';
 import { EmptyState } from '@/components/State/EmptyState';
 import { FirstSyncBanner } from '@/components/State/FirstSyncBanner';
-import { QueryView } from '@/components/State/QueryView';
 import { StatusPill } from '@/components/Status/StatusPill';
 import { JOB_TYPE_ICONS } from '@/constants/appearances';
 import type { ImportedSite } from '@/domain/imports/protocol';
@@ -67,35 +66,31 @@ export function AssignScreen({ importedSites }: AssignScreenProps): ReactElement
         <SearchField label={t('sites:search')} value={search} onChange={setSearch} />
         <SelectionBar selection={selection} matchingIds={matchingIds} />
       </ListControls>
-      <QueryView query={query}>
-        {(sites) => (
-          <RowList
-            data={sites}
-            extraData={selectedIds}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item: { id, name, code, unfinishedJobTypes } }) => (
-              <ListRow
-                title={name}
-                subtitle={code}
-                isChecked={selectedIds.has(id)}
-                onPress={() => setSelected([id], !selectedIds.has(id))}
-              >
-                {unfinishedJobTypes.length > 0 &&
-                  unfinishedJobTypes.map((type) => (
-                    <StatusPill
-                      key={type}
-                      fill="slate"
-                      icon={JOB_TYPE_ICONS[type]}
-                      label={t('assign.openJob', { type: t(`labels:jobType.${type}`) })}
-                    />
-                  ))}
-              </ListRow>
-            )}
-            onEndReached={loadMore}
-            ListEmptyComponent={search === '' ? <NoSitesState /> : noMatchState}
-          />
+      <QueryList
+        query={query}
+        extraData={selectedIds}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: { id, name, code, unfinishedJobTypes } }) => (
+          <ListRow
+            title={name}
+            subtitle={code}
+            isChecked={selectedIds.has(id)}
+            onPress={() => setSelected([id], !selectedIds.has(id))}
+          >
+            {unfinishedJobTypes.length > 0 &&
+              unfinishedJobTypes.map((type) => (
+                <StatusPill
+                  key={type}
+                  fill="slate"
+                  icon={JOB_TYPE_ICONS[type]}
+                  label={t('assign.openJob', { type: t(`labels:jobType.${type}`) })}
+                />
+              ))}
+          </ListRow>
         )}
-      </QueryView>
+        onEndReached={loadMore}
+        ListEmptyComponent={search === '' ? <NoSitesState /> : noMatchState}
+      />
     </SelectionScreen>
   );
 }

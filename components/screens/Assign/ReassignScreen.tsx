@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { DueDateMark } from '@/components/Job/DueDateMark';
 import { ListControls } from '@/components/List/ListControls';
 import { ListRow } from '@/components/List/ListRow';
-import { RowList } from '@/components/List/RowList';
+import { QueryList } from '@/components/List/QueryList';
 import { SearchField } from '@/components/List/SearchField';
 import { ReassignForm } from '@/components/screens/Assign/ReassignForm';
 import { SelectionBar } from '@/components/screens/Assign/SelectionBar';
 import { SelectionScreen } from '@/components/screens/Assign/SelectionScreen';
 import { EmptyState } from '@/components/State/EmptyState';
-import { QueryView } from '@/components/State/QueryView';
 import { JobStatusPill } from '@/components/Status/JobStatusPill';
 import { OPEN_JOB_STATUSES } from '@/domain/records/job';
 import { useJobRowText } from '@/hooks/office/useJobRowText';
@@ -54,33 +53,29 @@ export function ReassignScreen(): ReactElement {
         <SearchField label={t('reassign.search')} value={search} onChange={setSearch} />
         <SelectionBar selection={selection} matchingIds={matchingIds} />
       </ListControls>
-      <QueryView query={query}>
-        {(items) => (
-          <RowList
-            data={items}
-            extraData={selectedIds}
-            keyExtractor={({ job }) => job.id}
-            renderItem={({ item }) => (
-              <ListRow
-                {...getRowText(item)}
-                isChecked={selectedIds.has(item.job.id)}
-                onPress={() => setSelected([item.job.id], !selectedIds.has(item.job.id))}
-              >
-                <JobStatusPill status={item.job.status} />
-                <DueDateMark job={item.job} />
-              </ListRow>
-            )}
-            onEndReached={loadMore}
-            ListEmptyComponent={
-              <EmptyState
-                icon="clipboard-outline"
-                title={t('reassign.emptyTitle')}
-                message={t('reassign.emptyMessage')}
-              />
-            }
-          />
+      <QueryList
+        query={query}
+        extraData={selectedIds}
+        keyExtractor={({ job }) => job.id}
+        renderItem={({ item }) => (
+          <ListRow
+            {...getRowText(item)}
+            isChecked={selectedIds.has(item.job.id)}
+            onPress={() => setSelected([item.job.id], !selectedIds.has(item.job.id))}
+          >
+            <JobStatusPill status={item.job.status} />
+            <DueDateMark job={item.job} />
+          </ListRow>
         )}
-      </QueryView>
+        onEndReached={loadMore}
+        ListEmptyComponent={
+          <EmptyState
+            icon="clipboard-outline"
+            title={t('reassign.emptyTitle')}
+            message={t('reassign.emptyMessage')}
+          />
+        }
+      />
     </SelectionScreen>
   );
 }

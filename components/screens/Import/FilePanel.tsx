@@ -1,30 +1,24 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button/Button';
 import { ButtonRow } from '@/components/Button/ButtonRow';
 import { Card } from '@/components/Card/Card';
 import { ChoiceField } from '@/components/Input/ChoiceField';
-import { PointsMap } from '@/components/Map/PointsMap';
 import { Sheet } from '@/components/Overlay/Sheet';
 import { ColumnChooser } from '@/components/screens/Import/ColumnChooser';
 import { FileProblems } from '@/components/screens/Import/FileProblems';
 import { ImportNotice } from '@/components/screens/Import/ImportNotice';
-import { getPlannedPoint } from '@/domain/geo/point';
 import type { ImportResult, SiteImport } from '@/hooks/office/useSiteImport';
 
 type FilePanelProps = { readonly result: ImportResult; readonly siteImport: SiteImport };
 
-/** How the file is read, and where that puts its sites. */
+/** How the file is read. */
 export function FilePanel({ result, siteImport }: FilePanelProps): ReactElement {
   const { request, response } = result;
   const { sites, sheetNames, columns, mapping } = response;
   const { previewFile, pickFile } = siteImport;
   const { t } = useTranslation('office');
   const [isChooserOpen, setIsChooserOpen] = useState(false);
-  const points = useMemo(
-    () => sites.map((site) => ({ ...getPlannedPoint(site), name: site.name })),
-    [sites],
-  );
 
   return (
     <>
@@ -58,7 +52,6 @@ export function FilePanel({ result, siteImport }: FilePanelProps): ReactElement 
           />
         )}
       </ButtonRow>
-      {points.length > 0 && <PointsMap points={points} />}
       {isChooserOpen && (
         <Sheet
           isFullHeight

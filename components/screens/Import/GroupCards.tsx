@@ -32,6 +32,7 @@ export function GroupCards({ rowsByGroup, value, onChange }: GroupCardsProps): R
       {groups.map((group) => (
         <CountCard
           key={group}
+          columnCount={2}
           label={t(`import.group.${group}`)}
           count={rowsByGroup.get(group)?.length ?? 0}
           color={GROUP_COLORS[group]}

@@ -1,13 +1,17 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/Layout/Screen';
 import { SidePanelLayout } from '@/components/Layout/SidePanelLayout';
 import { ListControls } from '@/components/List/ListControls';
 import { RowList } from '@/components/List/RowList';
+import { PointsMap } from '@/components/Map/PointsMap';
 import { FilePanel } from '@/components/screens/Import/FilePanel';
 import { GroupCards, type PreviewGroup } from '@/components/screens/Import/GroupCards';
 import { PreviewFooter } from '@/components/screens/Import/PreviewFooter';
 import { ImportedSiteRow, ProblemRow } from '@/components/screens/Import/PreviewRows';
+import { SPACING } from '@/constants/theme';
+import { getPlannedPoint } from '@/domain/geo/point';
 import { WHOLE_FILE_ROW, isImportProblem, type ImportProblem } from '@/domain/imports/problems';
 import type { ImportedSite } from '@/domain/imports/protocol';
 import type { ImportResult, SiteImport } from '@/hooks/office/useSiteImport';
@@ -35,6 +39,14 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
   );
   const hasRows = rowsByGroup.size > 0;
   const hasSidePanel = useIsTablet() && hasRows;
+  const points = useMemo(
+    () => response.sites.map((site) => ({ ...getPlannedPoint(site), name: site.name })),
+    [response],
+  );
+  const map = points.length > 0 && <PointsMap points={points} />;
+  // On a small phone, a map above the problems would push them out of view.
+  const listMapSlot = group === 'problems' ? 'footer' : 'header';
+  const mapSlot = hasSidePanel ? 'panel' : listMapSlot;
 
   return (
     <Screen
@@ -43,7 +55,16 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
       subtitle={request.file.name}
       footer={<PreviewFooter {...props} />}
     >
-      <SidePanelLayout panel={hasSidePanel && <FilePanel {...props} />}>
+      <SidePanelLayout
+        panel={
+          hasSidePanel && (
+            <>
+              <FilePanel {...props} />
+              {map}
+            </>
+          )
+        }
+      >
         <RowList
           data={rowsByGroup.get(group) ?? []}
           keyExtractor={(_, index) => `${group}/${index}`}
@@ -56,10 +77,14 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
               {hasRows && (
                 <GroupCards rowsByGroup={rowsByGroup} value={group} onChange={setGroup} />
               )}
+              {mapSlot === 'header' && map}
             </ListControls>
           }
+          ListFooterComponent={<View style={styles.footer}>{mapSlot === 'footer' && map}</View>}
         />
       </SidePanelLayout>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { padding: SPACING.lg } });

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button/Button';
 import { Screen } from '@/components/Layout/Screen';
-import { RowList } from '@/components/List/RowList';
+import { QueryList } from '@/components/List/QueryList';
 import { InboxRow } from '@/components/screens/Inbox/InboxRow';
 import { EmptyState } from '@/components/State/EmptyState';
-import { QueryView } from '@/components/State/QueryView';
 import { useUnreadCount } from '@/hooks/notifications/useUnreadCount';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSession } from '@/hooks/useSession';
@@ -31,23 +30,19 @@ export function InboxScreen(): ReactElement {
   );
   return (
     <Screen title={t('inbox.title')} footer={footer}>
-      <QueryView query={query}>
-        {(items) => (
-          <RowList
-            data={items}
-            keyExtractor={({ notification }) => notification.id}
-            renderItem={({ item }) => <InboxRow item={item} />}
-            onEndReached={loadMore}
-            ListEmptyComponent={
-              <EmptyState
-                icon="notifications-outline"
-                title={t('inbox.emptyTitle')}
-                message={t('inbox.emptyMessage')}
-              />
-            }
+      <QueryList
+        query={query}
+        keyExtractor={({ notification }) => notification.id}
+        renderItem={({ item }) => <InboxRow item={item} />}
+        onEndReached={loadMore}
+        ListEmptyComponent={
+          <EmptyState
+            icon="notifications-outline"
+            title={t('inbox.emptyTitle')}
+            message={t('inbox.emptyMessage')}
           />
-        )}
-      </QueryView>
+        }
+      />
     </Screen>
   );
 }

@@ -5,8 +5,8 @@ import { Card } from '@/components/Card/Card';
 import { RowGroup } from '@/components/Card/RowGroup';
 import { ValueRow } from '@/components/Card/ValueRow';
 import { Controlled } from '@/components/Input/Controlled';
-import { DateField } from '@/components/Input/DateField';
 import { TextField } from '@/components/Input/TextField';
+import { DueDateField } from '@/components/Job/DueDateField';
 import { JobTypeField } from '@/components/Job/JobTypeField';
 import { ScrollScreen } from '@/components/Layout/ScrollScreen';
 import { AssigneeField } from '@/components/Picker/AssigneeField';
@@ -18,7 +18,6 @@ import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useRecord } from '@/hooks/useRecord';
 import { useSession } from '@/hooks/useSession';
-import { useToday } from '@/hooks/useToday';
 import { showSuccessToast } from '@/store/toasts';
 
 const jobFormSchema = jobSchema.pick({
@@ -35,7 +34,6 @@ export function JobEditor({ job, initialSiteId }: JobEditorProps): ReactElement 
   const { t } = useTranslation(['jobs', 'labels', 'common']);
   const { store } = useSession();
   const goBack = useGoBack();
-  const today = useToday();
   const savedSite = useRecord('site', job?.siteId).data;
   const [newJobId] = useState(store.createId);
   const { control, submitForm } = useEditorForm({
@@ -93,14 +91,7 @@ export function JobEditor({ job, initialSiteId }: JobEditorProps): ReactElement 
           )}
         </Controlled>
         <Controlled control={control} name="dueDate">
-          {(input) => (
-            <DateField
-              {...input}
-              isRequired
-              label={t('fields.dueDate')}
-              warning={input.value < today ? t('editor.pastDate') : null}
-            />
-          )}
+          {(input) => <DueDateField {...input} />}
         </Controlled>
         <Controlled control={control} name="notes">
           {(input) => (

@@ -6,7 +6,7 @@ import { Touchable } from '@/components/Button/Touchable';
 import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
 import type { IconName } from '@/constants/icon-name';
-import { SPACING, TOUCH_TARGET, type ColorName } from '@/constants/theme';
+import { MAX_FONT_SCALES, SPACING, TOUCH_TARGET, type ColorName } from '@/constants/theme';
 import { useConflicts } from '@/hooks/history/useConflicts';
 import { useClock } from '@/hooks/useClock';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -56,13 +56,23 @@ export function SyncBadge(): ReactElement {
       style={styles.badge}
     >
       <View style={styles.texts}>
-        <AppText variant="captionStrong" color={color} style={styles.text}>
+        <AppText
+          maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
+          variant="captionStrong"
+          color={color}
+          style={styles.text}
+        >
           {t(`sync.${state}`, { count: state === 'attention' ? attentionCount : pendingCount })}
           {state === 'attention' &&
             pendingCount > 0 &&
             ` · ${t('sync.pending', { count: pendingCount })}`}
         </AppText>
-        <AppText variant="caption" color="secondary" style={styles.text}>
+        <AppText
+          maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
+          variant="caption"
+          color="secondary"
+          style={styles.text}
+        >
           {lastSyncText}
         </AppText>
       </View>

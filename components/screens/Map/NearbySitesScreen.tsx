@@ -6,9 +6,8 @@ import { Screen } from '@/components/Layout/Screen';
 import { ListControls } from '@/components/List/ListControls';
 import { ListHeading } from '@/components/List/ListHeading';
 import { ListRow } from '@/components/List/ListRow';
-import { RowList } from '@/components/List/RowList';
+import { QueryList } from '@/components/List/QueryList';
 import { EmptyState } from '@/components/State/EmptyState';
-import { QueryView } from '@/components/State/QueryView';
 import { Banner } from '@/components/Status/Banner';
 import { JobStatusPill } from '@/components/Status/JobStatusPill';
 import { AppText } from '@/components/Text/AppText';
@@ -77,26 +76,22 @@ export function NearbySitesScreen({ reason }: NearbySitesScreenProps): ReactElem
   );
   return (
     <Screen isTab={reason !== undefined} title={t('nearby.title')}>
-      <QueryView query={query}>
-        {(nearbySites) => (
-          <RowList
-            data={nearbySites}
-            keyExtractor={({ site }) => site.id}
-            renderItem={({ item }) => <NearbySiteRow {...item} position={position} />}
-            onEndReached={loadMore}
-            ListHeaderComponent={
-              reason || !position ? banner : <ListHeading title={t('nearby.heading')} />
-            }
-            ListEmptyComponent={
-              <EmptyState
-                icon="business-outline"
-                title={t('nearby.emptyTitle')}
-                message={t('nearby.emptyMessage')}
-              />
-            }
+      <QueryList
+        query={query}
+        keyExtractor={({ site }) => site.id}
+        renderItem={({ item }) => <NearbySiteRow {...item} position={position} />}
+        onEndReached={loadMore}
+        ListHeaderComponent={
+          reason || !position ? banner : <ListHeading title={t('nearby.heading')} />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="business-outline"
+            title={t('nearby.emptyTitle')}
+            message={t('nearby.emptyMessage')}
           />
-        )}
-      </QueryView>
+        }
+      />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/Button/IconButton';
 import { Screen } from '@/components/Layout/Screen';
 import { ArHeightScreen } from '@/components/screens/Measure/ArHeightScreen';
 import { ManualHeightScreen } from '@/components/screens/Measure/ManualHeightScreen';
@@ -36,6 +37,15 @@ export function MeasureScreen(): ReactElement | null {
   return (
     <ManualHeightScreen
       {...header}
+      actions={
+        availability === 'available' && (
+          <IconButton
+            icon="resize-outline"
+            label={t('measure.useAr')}
+            onPress={() => setPrefersTyping(false)}
+          />
+        )
+      }
       availability={availability}
       onAccept={(heightM) => request.complete({ heightM, method: 'manual' })}
     />

@@ -25,11 +25,9 @@ const MAX_BAR_HEIGHT = 96;
 function WeekColumns({ weeks }: { readonly weeks: readonly WeekCount[] }): ReactElement {
   const { t } = useTranslation('office');
   const styles = useStyles();
-  const { formatCalendarDate } = useDateFormat();
+  const { formatShortDate } = useDateFormat();
   const maxCount = Math.max(1, ...weeks.map(({ jobCount }) => jobCount));
-  const labels = weeks.map(({ start }) =>
-    t('approvals.weekOf', { date: formatCalendarDate(start) }),
-  );
+  const labels = weeks.map(({ start }) => t('approvals.weekOf', { date: formatShortDate(start) }));
 
   return (
     <View style={styles.chart}>
@@ -97,6 +95,7 @@ const useStyles = createStyles((colors) => ({
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.xs },
   bar: {
     width: '70%',
+    maxWidth: 40,
     borderTopLeftRadius: SPACING.xs,
     borderTopRightRadius: SPACING.xs,
     backgroundColor: FILLS[JOB_STATUS_APPEARANCES.approved.fill],

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountCard } from '@/components/Card/CountCard';
 import { LinkRow } from '@/components/Card/LinkRow';
@@ -42,8 +42,8 @@ function QueueSection({ queue }: { readonly queue: readonly ReviewQueueItem[] })
   );
 }
 
-/** The work that waits for the office: reviews and overdue jobs. */
-export function AttentionSections(): ReactElement {
+/** Reviews and overdue jobs. `children` stands between their counts and their lists. */
+export function AttentionSections({ children }: { readonly children: ReactNode }): ReactElement {
   const { t } = useTranslation('office');
   const today = useToday();
   const queueQuery = useReviewQueue();
@@ -77,6 +77,7 @@ export function AttentionSections(): ReactElement {
                 onPress={openOverdueJobs}
               />
             </WrapRow>
+            {children}
             <QueueSection queue={queue} />
           </>
         )}

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button/Button';
 import { JobRow } from '@/components/Job/JobRow';
 import { Screen } from '@/components/Layout/Screen';
-import { RowList } from '@/components/List/RowList';
+import { QueryList } from '@/components/List/QueryList';
 import type { HeaderProps } from '@/components/Menu/StackHeader';
 import { jobListParamsSchema, type JobListParams } from '@/components/screens/Office/job-list-link';
 import { EmptyState } from '@/components/State/EmptyState';
-import { QueryView } from '@/components/State/QueryView';
 import { OPEN_JOB_STATUSES, type Job } from '@/domain/records/job';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -78,23 +77,19 @@ function FilteredJobs({ params }: { readonly params: JobListParams }): ReactElem
 
   return (
     <Screen {...header} footer={footer}>
-      <QueryView query={query}>
-        {(items) => (
-          <RowList
-            data={items}
-            keyExtractor={({ job }) => job.id}
-            renderItem={({ item }) => <JobRow item={item} onPress={() => openJob(item.job)} />}
-            onEndReached={loadMore}
-            ListEmptyComponent={
-              <EmptyState
-                icon="clipboard-outline"
-                title={t('noJobs.title')}
-                message={t('noJobs.message')}
-              />
-            }
+      <QueryList
+        query={query}
+        keyExtractor={({ job }) => job.id}
+        renderItem={({ item }) => <JobRow item={item} onPress={() => openJob(item.job)} />}
+        onEndReached={loadMore}
+        ListEmptyComponent={
+          <EmptyState
+            icon="clipboard-outline"
+            title={t('noJobs.title')}
+            message={t('noJobs.message')}
           />
-        )}
-      </QueryView>
+        }
+      />
     </Screen>
   );
 }

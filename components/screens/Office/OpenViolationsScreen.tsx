@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/Layout/Screen';
 import { ListControls } from '@/components/List/ListControls';
 import { ListHeading } from '@/components/List/ListHeading';
-import { RowList } from '@/components/List/RowList';
+import { QueryList } from '@/components/List/QueryList';
 import { SegmentedControl } from '@/components/List/SegmentedControl';
 import { EmptyState } from '@/components/State/EmptyState';
-import { QueryView } from '@/components/State/QueryView';
 import { ViolationRow } from '@/components/Violation/ViolationRow';
 import { SEVERITIES } from '@/domain/records/violation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -33,30 +32,26 @@ export function OpenViolationsScreen(): ReactElement {
           onChange={(value) => router.setParams({ severity: value })}
         />
       </ListControls>
-      <QueryView query={query}>
-        {(items) => (
-          <RowList
-            data={items}
-            keyExtractor={({ violation }) => violation.id}
-            renderItem={({ item: { violation, siteName }, index }) => (
-              <>
-                {items[index - 1]?.violation.siteId !== violation.siteId && (
-                  <ListHeading title={siteName ?? t('jobs:siteNotSynced')} />
-                )}
-                <ViolationRow violation={violation} />
-              </>
+      <QueryList
+        query={query}
+        keyExtractor={({ violation }) => violation.id}
+        renderItem={({ item: { violation, siteName }, index }) => (
+          <>
+            {query.data?.[index - 1]?.violation.siteId !== violation.siteId && (
+              <ListHeading title={siteName ?? t('jobs:siteNotSynced')} />
             )}
-            onEndReached={loadMore}
-            ListEmptyComponent={
-              <EmptyState
-                icon="shield-checkmark-outline"
-                title={t('violations.emptyTitle')}
-                message={t('violations.emptyMessage')}
-              />
-            }
-          />
+            <ViolationRow violation={violation} />
+          </>
         )}
-      </QueryView>
+        onEndReached={loadMore}
+        ListEmptyComponent={
+          <EmptyState
+            icon="shield-checkmark-outline"
+            title={t('violations.emptyTitle')}
+            message={t('violations.emptyMessage')}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { ToolButtons } from '@/components/screens/Office/ToolButtons';
 import { ViolationsChart } from '@/components/screens/Office/ViolationsChart';
 import { FirstSyncBanner } from '@/components/State/FirstSyncBanner';
 import { useReviewQueue } from '@/hooks/review/useReviewQueue';
+import { useIsTablet } from '@/hooks/theme/useIsTablet';
 import { useManualSync } from '@/hooks/useManualSync';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -21,6 +22,7 @@ export function OverviewScreen(): ReactElement {
   const { t } = useTranslation('office');
   const { runAction, isRunning } = useManualSync();
   const hasCompletedFirstSync = useSyncStatus((status) => status.hasCompletedFirstSync);
+  const isTablet = useIsTablet();
   const nextJob = useReviewQueue().data?.[0]?.job;
   const footer = nextJob && (
     <Button
@@ -36,10 +38,10 @@ export function OverviewScreen(): ReactElement {
         <ToolButtons />
         {hasCompletedFirstSync && (
           <TwoColumns
-            first={<AttentionSections />}
+            first={<AttentionSections>{!isTablet && <StatusChart />}</AttentionSections>}
             second={
               <>
-                <StatusChart />
+                {isTablet && <StatusChart />}
                 <ApprovalsChart />
                 <LoadChart />
                 <ViolationsChart />

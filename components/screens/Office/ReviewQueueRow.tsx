@@ -18,7 +18,7 @@ export function ReviewQueueRow({ item }: { readonly item: ReviewQueueItem }): Re
   return (
     <ListRow
       leading={<Avatar icon={JOB_TYPE_ICONS[job.type]} />}
-      {...getRowText(item)}
+      {...getRowText({ ...item, siteCode: null })}
       onPress={() => router.navigate(`/office/review/${job.id}`)}
     >
       {flagCount > 0 && (

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/Layout/Screen';
 import { ListHeading } from '@/components/List/ListHeading';
-import { RowList } from '@/components/List/RowList';
+import { QueryList } from '@/components/List/QueryList';
 import { ReviewQueueRow } from '@/components/screens/Office/ReviewQueueRow';
 import { EmptyState } from '@/components/State/EmptyState';
-import { QueryView } from '@/components/State/QueryView';
 import { useReviewQueue } from '@/hooks/review/useReviewQueue';
 
 export function ReviewQueueScreen(): ReactElement {
@@ -14,31 +13,25 @@ export function ReviewQueueScreen(): ReactElement {
   const firstUnflaggedIndex = query.data?.findIndex(({ flagCount }) => flagCount === 0);
   return (
     <Screen title={t('queue.title')}>
-      <QueryView query={query}>
-        {(items) => (
-          <RowList
-            data={items}
-            keyExtractor={({ job }) => job.id}
-            renderItem={({ item, index }) => (
-              <>
-                {(index === 0 || index === firstUnflaggedIndex) && (
-                  <ListHeading
-                    title={t(item.flagCount > 0 ? 'queue.flagged' : 'queue.unflagged')}
-                  />
-                )}
-                <ReviewQueueRow item={item} />
-              </>
+      <QueryList
+        query={query}
+        keyExtractor={({ job }) => job.id}
+        renderItem={({ item, index }) => (
+          <>
+            {(index === 0 || index === firstUnflaggedIndex) && (
+              <ListHeading title={t(item.flagCount > 0 ? 'queue.flagged' : 'queue.unflagged')} />
             )}
-            ListEmptyComponent={
-              <EmptyState
-                icon="checkmark-done-outline"
-                title={t('queue.emptyTitle')}
-                message={t('queue.emptyMessage')}
-              />
-            }
-          />
+            <ReviewQueueRow item={item} />
+          </>
         )}
-      </QueryView>
+        ListEmptyComponent={
+          <EmptyState
+            icon="checkmark-done-outline"
+            title={t('queue.emptyTitle')}
+            message={t('queue.emptyMessage')}
+          />
+        }
+      />
     </Screen>
   );
 }

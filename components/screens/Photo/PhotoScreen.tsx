@@ -8,21 +8,28 @@ import { Screen } from '@/components/Layout/Screen';
 import { ListControls } from '@/components/List/ListControls';
 import { PhotoActions } from '@/components/screens/Photo/PhotoActions';
 import { PhotoInfoSheet } from '@/components/screens/Photo/PhotoInfoSheet';
+import { PhotoPager } from '@/components/screens/Photo/PhotoPager';
 import { ZoomablePhoto } from '@/components/screens/Photo/ZoomablePhoto';
 import { Banner } from '@/components/Status/Banner';
 import { AppText } from '@/components/Text/AppText';
 import { FIXED_COLORS, SPACING } from '@/constants/theme';
 import { isActivePhoto } from '@/domain/records/photo';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { useRecord } from '@/hooks/useRecord';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useSession } from '@/hooks/useSession';
+import { findRecord } from '@/services/database/records';
 
 export function PhotoScreen(): ReactElement {
   const { t } = useTranslation(['photos', 'labels']);
   const { id } = useLocalSearchParams<{ id: string }>();
   const { user } = useSession();
   const { formatDateTime } = useDateFormat();
-  const query = useRecord('photo', id);
+  const query = useLocalQuery({
+    key: ['viewedPhoto', id],
+    entities: ['photo'],
+    query: (db) => findRecord(db, 'photo', id),
+    keepPrevious: true,
+  });
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   return (
     <QueryScreen title={t('title')} query={query}>
@@ -47,12 +54,13 @@ export function PhotoScreen(): ReactElement {
               <Banner tone="warning" title={t('void.banner')} message={photo.voidReason} />
             </ListControls>
           )}
-          <ZoomablePhoto photo={photo} />
+          <ZoomablePhoto key={photo.id} photo={photo} />
           {photo.caption !== '' && (
             <AppText color="onFill" numberOfLines={3} style={styles.caption}>
               {photo.caption}
             </AppText>
           )}
+          <PhotoPager photo={photo} />
           {isInfoOpen && <PhotoInfoSheet photo={photo} onClose={() => setIsInfoOpen(false)} />}
         </Screen>
       )}

@@ -1,92 +1,90 @@
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkRow } from '@/components/Card/LinkRow';
+import { StyleSheet, View } from 'react-native';
 import { useRowStyles } from '@/components/Card/row-styles';
 import { RowGroup } from '@/components/Card/RowGroup';
-import { Section } from '@/components/Card/Section';
-import { ValueRow } from '@/components/Card/ValueRow';
 import { DueDateMark } from '@/components/Job/DueDateMark';
 import { WrapRow } from '@/components/Layout/WrapRow';
-import { PackageSheet } from '@/components/screens/Review/PackageSheet';
+import { SiteMapPreview } from '@/components/Map/SiteMapPreview';
+import { Avatar } from '@/components/Status/Avatar';
 import { JobStatusPill } from '@/components/Status/JobStatusPill';
+import { AppText } from '@/components/Text/AppText';
+import { SPACING } from '@/constants/theme';
+import { toPoint } from '@/domain/geo/point';
 import type { JobReview } from '@/domain/review/job-review';
-import { countPhotoArrival } from '@/domain/review/photo-arrival';
-import { canMoveJob } from '@/domain/rules/job-move';
 import { formatDistance } from '@/domain/units/length';
-import { useReviewActions } from '@/hooks/review/useReviewActions';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useRecord } from '@/hooks/useRecord';
 import { useUnits } from '@/hooks/useUnits';
 
 type PersonRowProps = {
-  readonly label: string;
   readonly userId: string;
-  readonly instant?: string | null;
+  readonly detail: ReactNode;
+  readonly pill?: ReactNode;
 };
 
-function PersonRow({ label, userId, instant }: PersonRowProps): ReactElement {
-  const { formatDateTime } = useDateFormat();
-  const details = [useRecord('user', userId).data?.name, instant && formatDateTime(instant)];
-  return <ValueRow label={label} value={details.filter(Boolean).join(' · ')} />;
-}
-
-export function JobSummary({ review }: { readonly review: JobReview }): ReactElement {
-  const { job } = review;
-  const { t } = useTranslation(['review', 'jobs', 'labels']);
+function PersonRow({ userId, detail, pill }: PersonRowProps): ReactElement {
   const rowStyles = useRowStyles();
-  const units = useUnits();
-  const { cancelJob } = useReviewActions(review);
-  const { arrivedCount, totalCount } = countPhotoArrival(review);
-  const [isPackageOpen, setIsPackageOpen] = useState(false);
-
+  const name = useRecord('user', userId).data?.name ?? '';
   return (
-    <Section title={t('labels:entity.job')}>
-      <RowGroup>
-        <WrapRow style={rowStyles.row}>
-          <JobStatusPill status={job.status} />
-          <DueDateMark job={job} />
+    <View accessible style={rowStyles.row}>
+      <Avatar name={name} />
+      <View style={rowStyles.body}>
+        <WrapRow style={styles.heading}>
+          <AppText variant="rowTitle" style={styles.name}>
+            {name}
+          </AppText>
+          {pill}
         </WrapRow>
-        {job.assigneeId !== job.submittedBy && (
-          <PersonRow label={t('jobs:fields.assignee')} userId={job.assigneeId} />
-        )}
-        {job.submittedBy !== null && (
-          <PersonRow label={t('submittedBy')} userId={job.submittedBy} instant={job.submittedAt} />
-        )}
-        {job.reviewedBy !== null && (
-          <PersonRow label={t('reviewedBy')} userId={job.reviewedBy} instant={job.reviewedAt} />
-        )}
-        {job.distanceM !== null && (
-          <ValueRow label={t('distanceFromSite')} value={formatDistance(job.distanceM, units)} />
-        )}
-        {totalCount > 0 && (
-          <ValueRow
-            label={t('photos.label')}
-            value={t('photos.ratio', { arrivedCount, totalCount })}
-          />
-        )}
-        <LinkRow
-          icon="chatbubbles-outline"
-          label={t('messageCrew')}
-          onPress={() => router.navigate(`/site/${job.siteId}?jobId=${job.id}&tab=messages`)}
-        />
-        {job.submittedAt !== null && job.status !== 'approved' && (
-          <LinkRow
-            icon="document-text-outline"
-            label={t('package.title')}
-            onPress={() => setIsPackageOpen(true)}
-          />
-        )}
-        {canMoveJob(job.status, 'cancelled') && (
-          <LinkRow
-            variant="destructive"
-            icon="close-circle-outline"
-            label={t('cancelJob')}
-            onPress={cancelJob}
-          />
-        )}
-      </RowGroup>
-      {isPackageOpen && <PackageSheet review={review} onClose={() => setIsPackageOpen(false)} />}
-    </Section>
+        <AppText variant="caption" color="secondary">
+          {detail}
+        </AppText>
+      </View>
+    </View>
   );
 }
+
+/** Who submitted and reviewed the job, when, and from where. */
+export function JobSummary({
+  review: { job, site },
+}: {
+  readonly review: JobReview;
+}): ReactElement {
+  const { assigneeId, submittedBy, submittedAt, reviewedBy, reviewedAt } = job;
+  const { t } = useTranslation('review');
+  const { formatDateTime } = useDateFormat();
+  const distance = formatDistance(job.distanceM ?? 0, useUnits());
+  const pill = <JobStatusPill status={job.status} />;
+
+  return (
+    <RowGroup>
+      <View>
+        <View style={styles.map}>
+          <SiteMapPreview site={site} submitPosition={toPoint(job.lat, job.lng)} />
+        </View>
+        {assigneeId !== submittedBy && (
+          <PersonRow userId={assigneeId} detail={<DueDateMark job={job} />} pill={pill} />
+        )}
+        {submittedBy !== null && submittedAt !== null && (
+          <PersonRow
+            userId={submittedBy}
+            detail={t('submission', { time: formatDateTime(submittedAt), distance })}
+            pill={assigneeId === submittedBy && pill}
+          />
+        )}
+      </View>
+      {reviewedBy !== null && reviewedAt !== null && (
+        <PersonRow
+          userId={reviewedBy}
+          detail={t('reviewed', { time: formatDateTime(reviewedAt) })}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { padding: SPACING.xs, paddingBottom: 0 },
+  heading: { alignItems: 'center', justifyContent: 'space-between', rowGap: 2 },
+  name: { maxWidth: '100%' },
+});

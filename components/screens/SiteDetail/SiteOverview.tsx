@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/components/Card/LinkRow';
 import { RowGroup } from '@/components/Card/RowGroup';
 import { ScrollBody } from '@/components/Layout/ScrollBody';
+import { TwoColumns } from '@/components/Layout/TwoColumns';
 import { SiteLocationCard } from '@/components/screens/SiteDetail/SiteLocationCard';
 import { canWorkOnJob } from '@/domain/jobs/job-state';
 import type { Job } from '@/domain/records/job';
@@ -23,19 +24,29 @@ export function SiteOverview({ detail, job }: SiteOverviewProps): ReactElement {
   return (
     <ScrollBody>
       {job && <JobNotices job={job} />}
-      <SiteLocationCard site={site} />
-      {job && <JobCard job={job} />}
-      <CandidatesSection detail={detail} job={job} />
-      {job && canWorkOnJob(job, user.id) && (
-        <RowGroup>
-          <LinkRow
-            icon="hand-left-outline"
-            label={t('failedVisit.link')}
-            onPress={() => router.navigate(`/job/${job.id}/failed-visit`)}
-          />
-        </RowGroup>
-      )}
-      <OtherJobsSection items={jobItems.filter((item) => item.job.id !== job?.id)} />
+      <TwoColumns
+        first={
+          <>
+            <SiteLocationCard site={site} />
+            {job && <JobCard job={job} />}
+          </>
+        }
+        second={
+          <>
+            <CandidatesSection detail={detail} job={job} />
+            {job && canWorkOnJob(job, user.id) && (
+              <RowGroup>
+                <LinkRow
+                  icon="hand-left-outline"
+                  label={t('failedVisit.link')}
+                  onPress={() => router.navigate(`/job/${job.id}/failed-visit`)}
+                />
+              </RowGroup>
+            )}
+            <OtherJobsSection items={jobItems.filter((item) => item.job.id !== job?.id)} />
+          </>
+        }
+      />
     </ScrollBody>
   );
 }

@@ -62,6 +62,7 @@ export function SiteTabs({ detail }: { readonly detail: SiteDetail }): ReactElem
 
   return (
     <Screen
+      width="wide"
       title={site.name}
       subtitle={site.code}
       actions={isOffice && editButton}

@@ -5,12 +5,11 @@ import { Button } from '@/components/Button/Button';
 import { ButtonRow } from '@/components/Button/ButtonRow';
 import { Screen } from '@/components/Layout/Screen';
 import { ListControls } from '@/components/List/ListControls';
-import { RowList } from '@/components/List/RowList';
+import { QueryList } from '@/components/List/QueryList';
 import { SearchField } from '@/components/List/SearchField';
 import { NoSitesState } from '@/components/Site/NoSitesState';
 import { EmptyState } from '@/components/State/EmptyState';
 import { FirstSyncBanner } from '@/components/State/FirstSyncBanner';
-import { QueryView } from '@/components/State/QueryView';
 import { isOfficeRole } from '@/domain/records/user';
 import { useRecentPosition } from '@/hooks/location/useRecentPosition';
 import { useSiteCount } from '@/hooks/sites/useSiteCount';
@@ -69,17 +68,13 @@ export function SitesScreen(): ReactElement {
         <FirstSyncBanner />
         {hasSites && <SearchField label={t('search')} value={search} onChange={setSearch} />}
       </ListControls>
-      <QueryView query={query}>
-        {(sites) => (
-          <RowList
-            data={sites}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <SiteRow site={item} position={position} />}
-            onEndReached={loadMore}
-            ListEmptyComponent={hasCompletedFirstSync ? emptyState : null}
-          />
-        )}
-      </QueryView>
+      <QueryList
+        query={query}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <SiteRow site={item} position={position} />}
+        onEndReached={loadMore}
+        ListEmptyComponent={hasCompletedFirstSync ? emptyState : null}
+      />
     </Screen>
   );
 }

@@ -191,3 +191,15 @@ test("a submitted survey's photo is voided with a reason", async ({ org, openPho
     .poll(() => pullPhotos(org))
     .toContainEqual(expect.objectContaining({ fieldKey: 'mountPhoto', voidReason: 'Wrong pole' }));
 });
+
+test("the viewer steps through a survey's photos", async ({ org, openPhone }) => {
+  await seedDraft(org, CBRS_ANSWERS);
+  const page = await openPhone(org.surveyor);
+  await openDraft(page, 'Photos');
+  await getThumbnails(getField(page, 'Overview photo')).click();
+  await expect(getText(page, /^1 of 2$/)).toBeVisible();
+
+  await getButton(page, 'Next photo').click();
+
+  await expect(getText(page, /^2 of 2$/)).toBeVisible();
+});
