@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { ENTRY_GROUPS } from '@/test/screens/catalogue/groups';
+import { getEndPath } from '@/test/screens/support/entry';
 import { listRoutes } from '@/test/support/route-files';
 
 const entries = ENTRY_GROUPS.flatMap((group) => group.entries);
@@ -8,7 +9,7 @@ test('every route is in the catalogue', () => {
   const routes = listRoutes('(');
   const toPattern = (route: string) => new RegExp(`^${route.replace(/\[\w+\]/g, '[^/]+')}$`);
   const cataloguedRoutes = entries
-    .map(({ link, endPath }) => endPath ?? link.split('?')[0])
+    .map(getEndPath)
     .map((path) =>
       routes.includes(path) ? path : routes.find((route) => toPattern(route).test(path)),
     );

@@ -1,3 +1,4 @@
+import { getInput } from '@/test/browser/support/phone';
 import type { EntryGroup } from '@/test/screens/support/entry';
 
 export const ASSET_GROUP: EntryGroup = {
@@ -19,6 +20,11 @@ export const ASSET_GROUP: EntryGroup = {
     { name: 'wifi-channel', link: '/asset/wifi?id=:cpe', steps: [/^Channel/] },
     { name: 'install-empty', link: '/job/:installJob/install' },
     { name: 'install', link: '/job/:returnedInstallJob/install' },
+    {
+      name: 'geofence-override',
+      link: '/job/:returnedInstallJob/install',
+      steps: ['Complete', (page) => getInput(page, 'Override reason').waitFor()],
+    },
     { name: 'install-device', link: '/job/:installJob/device' },
     { name: 'audit', link: '/job/:auditJob/audit' },
     { name: 'audit-options', link: '/job/:auditJob/audit', steps: [/^Options for/] },

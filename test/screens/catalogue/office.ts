@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { getMap } from '@/test/browser/support/map';
 import { chooseImportFile } from '@/test/browser/support/office';
 import { getButton } from '@/test/browser/support/phone';
 import type { EntryGroup } from '@/test/screens/support/entry';
@@ -15,11 +16,17 @@ async function previewImport(page: Page) {
   await expect(getButton(page, 'Columns')).toBeVisible();
 }
 
+async function zoomIntoCenter(page: Page) {
+  await getMap(page).press('+');
+  await getMap(page).press('+');
+}
+
 export const OFFICE_GROUP: EntryGroup = {
   name: 'office',
   account: 'coordinator',
   entries: [
     { name: 'office-jobs', link: '/' },
+    { name: 'map', link: '/map', steps: [zoomIntoCenter, /^Site: Baker Street/] },
     { name: 'office-sites', link: '/sites' },
     { name: 'office-site', link: '/site/:submittedSite' },
     { name: 'site-editor', link: '/office/site-editor?id=:assignedSite' },
@@ -58,6 +65,11 @@ export const ADMIN_GROUP: EntryGroup = {
     { name: 'form', link: '/admin/forms/cbrs_survey', steps: [/^Access \d+ fields/] },
     { name: 'form-field', link: '/admin/forms/cbrs_survey/field?fieldKey=accessMethod' },
     { name: 'form-section', link: '/admin/forms/cbrs_survey/section?sectionKey=access' },
+    {
+      name: 'form-condition',
+      link: '/admin/forms/cbrs_survey/section?sectionKey=radio',
+      steps: ['Show it: Always'],
+    },
     { name: 'form-preview', link: '/admin/forms/cbrs_survey/preview' },
   ],
 };

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import { SEED_ACCOUNTS, SEED_PASSWORD } from '@/dev/seed/accounts';
+import { SEED_SITES } from '@/dev/seed/sites';
 import { ENTITY_NAMES } from '@/domain/records/entity-name';
 import type { Changes } from '@/domain/sync/protocol';
+import { createSite, returnToJobs } from '@/test/browser/support/jobs';
 import { sendMessage } from '@/test/browser/support/messages';
 import { getButton, submitSignIn } from '@/test/browser/support/phone';
 import type { EntryGroup } from '@/test/screens/support/entry';
@@ -16,6 +18,13 @@ async function signInUnauthorized(page: Page) {
 
 function waitForRetryButton(page: Page) {
   return expect(getButton(page, 'Try again')).toBeVisible();
+}
+
+/** The server knows the code, although this phone has not received its site. */
+async function saveDuplicateSite(page: Page) {
+  await createSite(page, SEED_SITES[0]);
+  await returnToJobs(page);
+  await getButton(page, /needs attention/).click();
 }
 
 export const SIGNED_OUT_GROUP: EntryGroup = {
@@ -54,6 +63,7 @@ export const EMPTY_GROUP: EntryGroup = {
       steps: [waitForRetryButton],
     },
     { name: 'error-link', link: '/missing' },
+    { name: 'queue-attention', link: '/', steps: [saveDuplicateSite], endPath: '/queue' },
     { name: 'error-query', link: '/site/:cbrsSite', device: { databaseMode: 'failing' } },
   ],
 };

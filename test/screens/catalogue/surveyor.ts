@@ -2,6 +2,7 @@ import { tapPole } from '@/test/browser/support/capture';
 import { getInput } from '@/test/browser/support/phone';
 import { openSection } from '@/test/browser/support/survey';
 import type { EntryGroup, Step } from '@/test/screens/support/entry';
+import { applyVariant, VARIANTS } from '@/test/screens/support/variants';
 
 const DRAFT = '/survey/:cbrsDraft';
 const toSection =
@@ -20,8 +21,9 @@ export const TAB_GROUP: EntryGroup = {
     { name: 'jobs', link: '/' },
     { name: 'jobs-filters', link: '/', steps: ['Filters'] },
     { name: 'inbox', link: '/inbox' },
-    { name: 'map', link: '/map' },
+    { name: 'crew-map', link: '/map' },
     { name: 'map-pin', link: '/map', steps: [/^Site: /] },
+    { name: 'map-pin-list', link: '/map', steps: [/^Site: /, /^\d+ more here$/] },
     { name: 'map-layers', link: '/map', steps: ['Layers'] },
     { name: 'nearby', link: '/nearby' },
     { name: 'scan', link: '/scan' },
@@ -66,6 +68,17 @@ export const SURVEY_GROUP: EntryGroup = {
     { name: 'survey-sectors', link: DRAFT, steps: [toSection('Antennas')] },
     { name: 'survey-photos', link: DRAFT, steps: [toSection('Photos')] },
     { name: 'survey-clearance', link: '/survey/:hmnoDraft', steps: [toSection('Strand')] },
+    {
+      // A form keeps the language that it opened in.
+      name: 'survey-spanish',
+      link: '/site/:cbrsSite',
+      steps: [
+        (page) => applyVariant(page, VARIANTS.spanish),
+        'Continuar levantamiento',
+        toSection('Estructura'),
+      ],
+      endPath: DRAFT,
+    },
     { name: 'survey-delete', link: DRAFT, steps: ['Delete draft'] },
     { name: 'survey-submitted', link: '/survey/:submittedSurvey' },
     { ...MEASURE_TOOL, name: 'measure', steps: [...MEASURE_STEPS, tapPole] },

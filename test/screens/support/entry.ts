@@ -27,3 +27,7 @@ export type EntryGroup = {
   editChanges?: (changes: Changes) => Changes;
   entries: Entry[];
 };
+
+export function getEndPath({ link, endPath }: Entry) {
+  return endPath ?? link.split('?')[0];
+}

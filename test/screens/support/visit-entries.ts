@@ -4,7 +4,7 @@ import { DEFAULT_DEVICE_STATE, type DeviceStatePatch } from '@/dev/stand-ins/dev
 import { offsetPoint } from '@/domain/geo/point';
 import { test } from '@/test/browser/support/fixtures';
 import { getButton, setDevice, signInAndSync } from '@/test/browser/support/phone';
-import type { Entry, EntryGroup } from '@/test/screens/support/entry';
+import { getEndPath, type Entry, type EntryGroup } from '@/test/screens/support/entry';
 import { waitForRendering } from '@/test/screens/support/rendering';
 import { findSampleIds } from '@/test/screens/support/sample-ids';
 import { applyVariant, VARIANTS } from '@/test/screens/support/variants';
@@ -39,15 +39,15 @@ async function closeEntry(page: Page) {
 }
 
 async function openEntry(page: Page, entry: Entry, ids: Record<string, string>) {
-  const link = entry.link.replace(/:(\w+)/g, (_match, name) => ids[name]);
+  const insertIds = (path: string) => path.replace(/:(\w+)/g, (_match, name) => ids[name]);
   await setDevice(page, { ...INITIAL_DEVICE_STATE, ...entry.device });
-  await page.evaluate((href) => window.mastlineRouter.navigate(href), link);
+  await page.evaluate((href) => window.mastlineRouter.navigate(href), insertIds(entry.link));
   await waitForRendering(page);
   for (const step of entry.steps ?? []) {
     await (typeof step === 'function' ? step(page) : getButton(page, step).first().click());
     await waitForRendering(page);
   }
-  const expectedPath = entry.endPath ?? link.split('?')[0];
+  const expectedPath = insertIds(getEndPath(entry));
   await expect(page).toHaveURL(({ pathname }) => pathname === expectedPath);
 }
 
