@@ -106,39 +106,49 @@ function groupByCell<Pin extends Point>(
   return cells;
 }
 
+type Placement<Pin extends Point> = {
+  /** A group that has been merged into a later one leaves null. */
+  readonly groups: (Group<Pin> | null)[];
+  /** The running maximum of `y` over `groups`. It ends a search at the rows that are too far up. */
+  readonly maxYs: number[];
+};
+
+function takeOverlappingGroup<Pin extends Point>(
+  { groups, maxYs }: Placement<Pin>,
+  { x, y }: Group<Pin>,
+  minDistance: number,
+): Group<Pin> | null {
+  for (let index = groups.length - 1; index >= 0; index -= 1) {
+    if ((maxYs[index] ?? 0) < y - minDistance) {
+      break;
+    }
+    const other = groups[index];
+    if (
+      other &&
+      (other.x - x) * (other.x - x) + (other.y - y) * (other.y - y) < minDistance * minDistance
+    ) {
+      groups[index] = null;
+      return other;
+    }
+  }
+  return null;
+}
+
 /** Merges the groups of `cells` until no two are closer than `minDistance`. */
 function mergeOverlaps<Pin extends Point>(
   cells: readonly (Group<Pin> | undefined)[],
   minDistance: number,
 ): Group<Pin>[] {
-  /** A group that has been merged into a later one leaves null. */
-  const groups: (Group<Pin> | null)[] = [];
-  /** The running maximum of `y` over `groups`. It ends a search at the rows that are too far up. */
-  const maxYs: number[] = [];
-
-  function takeOverlappingGroup({ x, y }: Group<Pin>): Group<Pin> | null {
-    for (let index = groups.length - 1; index >= 0; index -= 1) {
-      if ((maxYs[index] ?? 0) < y - minDistance) {
-        break;
-      }
-      const other = groups[index];
-      if (
-        other &&
-        (other.x - x) * (other.x - x) + (other.y - y) * (other.y - y) < minDistance * minDistance
-      ) {
-        groups[index] = null;
-        return other;
-      }
-    }
-    return null;
-  }
-
+  const placement: Placement<Pin> = { groups: [], maxYs: [] };
+  const { groups, maxYs } = placement;
   let maxY = 0;
   for (let group of cells) {
     if (group) {
       // A merge moves the centroid, which can then overlap another group.
-      for (let other = takeOverlappingGroup(group); other; other = takeOverlappingGroup(group)) {
+      let other = takeOverlappingGroup(placement, group, minDistance);
+      while (other) {
         group = mergeGroups(other, group);
+        other = takeOverlappingGroup(placement, group, minDistance);
       }
       maxY = Math.max(maxY, group.y);
       groups.push(group);
