@@ -93,6 +93,11 @@ export class LocalDatabase {
     return this.enqueue(() => read(this.transactionDb));
   }
 
+  /** Whether a statement or a transaction is queued behind the one that is running. */
+  hasWaitingOperation(): boolean {
+    return this.enqueue.pendingCount > 0;
+  }
+
   watchChanges(listener: ChangeListener): Unsubscribe {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);

@@ -62,30 +62,28 @@ async function finishPull(
 }
 
 /**
- * Stores `pages` with their cursor. Returns false if the journal must be replayed first: until
- * then, the records of a restored server would hide the work that it lost.
+ * Stores a page with its cursor. Returns false if the journal must be replayed first: until then,
+ * the records of a restored server would hide the work that it lost.
  */
-export async function storePages(
+export async function storePage(
   transaction: Transaction,
-  pages: readonly PullResponse[],
+  { changes, cursor, epoch, hasMore, serverTime }: PullResponse,
 ): Promise<boolean> {
   const { db } = transaction;
-  for (const { changes, cursor, epoch, hasMore, serverTime } of pages) {
-    const checkpoint = await readCheckpoint(db);
-    if (checkpoint.epoch !== null && checkpoint.epoch !== epoch) {
-      await beginResync(transaction, epoch, checkpoint.generation + 1);
-      return false;
-    }
-    if (checkpoint.isResyncing && (await hasItems(db, ['replay']))) {
-      return false;
-    }
-    for (const entity of ENTITY_NAMES) {
-      await putPulledRecords(transaction, entity, changes[entity] ?? [], checkpoint.generation);
-    }
-    if (!hasMore) {
-      await finishPull(transaction, checkpoint, serverTime);
-    }
-    await updateCheckpoint(db, { cursor, epoch, isResyncing: checkpoint.isResyncing && hasMore });
+  const checkpoint = await readCheckpoint(db);
+  if (checkpoint.epoch !== null && checkpoint.epoch !== epoch) {
+    await beginResync(transaction, epoch, checkpoint.generation + 1);
+    return false;
   }
+  if (checkpoint.isResyncing && (await hasItems(db, ['replay']))) {
+    return false;
+  }
+  for (const entity of ENTITY_NAMES) {
+    await putPulledRecords(transaction, entity, changes[entity] ?? [], checkpoint.generation);
+  }
+  if (!hasMore) {
+    await finishPull(transaction, checkpoint, serverTime);
+  }
+  await updateCheckpoint(db, { cursor, epoch, isResyncing: checkpoint.isResyncing && hasMore });
   return true;
 }

@@ -1,15 +1,16 @@
 import type { AxiosInstance } from 'axios';
 import type { PullResponse } from '@/domain/sync/protocol';
 import { fetchChanges } from '@/services/api/sync-api';
+import type { LocalDatabase } from '@/services/database/local-database';
 import { readCheckpoint } from '@/services/sync/checkpoint';
-import { storePages } from '@/services/sync/engine/pull';
+import { storePage } from '@/services/sync/engine/pull';
 import { pushOutbox } from '@/services/sync/engine/push';
 import type { LocalStore } from '@/services/sync/local-store';
 import { PENDING_STATES, hasItems } from '@/services/sync/outbox/items';
 import { retryWaitingEntries } from '@/services/sync/queue/requeue';
 import { settleAll } from '@/utils/settle-all';
 
-/** Bounds the memory of a pull, and the time for which one transaction delays the screens' reads. */
+/** Bounds the memory of a pull. */
 const MAX_BUFFERED_PAGE_COUNT = 8;
 
 type SyncRun = {
@@ -36,19 +37,43 @@ async function fetchBatch(
   return { pages, lastPage };
 }
 
+/**
+ * Stores pages until a screen needs the database, so that a large pull never blocks the app.
+ * Returns how many it stored, or null if a replay is due.
+ */
+function storePages(
+  database: LocalDatabase,
+  pages: readonly PullResponse[],
+): Promise<number | null> {
+  return database.runTransaction(async (transaction) => {
+    for (const [index, page] of pages.entries()) {
+      if (page.hasMore && database.hasWaitingOperation()) {
+        return index;
+      }
+      if (!(await storePage(transaction, page))) {
+        return null;
+      }
+    }
+    return pages.length;
+  });
+}
+
 async function storeBatch(
   { store, onRecordsPulled }: SyncRun,
   { pages }: PageBatch,
 ): Promise<boolean> {
-  const isStored = await store.database.runTransaction((transaction) =>
-    storePages(transaction, pages),
-  );
-  if (isStored) {
-    const recordLists = pages.flatMap(({ changes }) => Object.values(changes));
-    onRecordsPulled(recordLists.reduce((total, { length }) => total + length, 0));
-    await store.reloadUser();
+  const remainingPages = [...pages];
+  while (remainingPages.length > 0) {
+    const storedCount = await storePages(store.database, remainingPages);
+    if (storedCount === null) {
+      return false;
+    }
+    for (const { changes } of remainingPages.splice(0, storedCount)) {
+      onRecordsPulled(Object.values(changes).reduce((total, { length }) => total + length, 0));
+    }
   }
-  return isStored;
+  await store.reloadUser();
+  return true;
 }
 
 /**
