@@ -49,7 +49,8 @@ export const sites = sqliteTable(
     ...createRecordColumns<'site'>(),
   },
   (table) => [
-    index('site_codeKey').on(table.codeKey),
+    // Also covers the site search.
+    index('site_codeKey').on(table.codeKey, table.code, table.name),
     index('site_position').on(table.plannedLat, table.plannedLng),
   ],
 );
@@ -79,7 +80,7 @@ export const jobs = sqliteTable(
     ...createRecordColumns<'job'>(),
   },
   (table) => [
-    index('job_siteId').on(table.siteId),
+    index('job_siteId').on(table.siteId, table.status, table.dueDate),
     index('job_status').on(table.status, table.dueDate),
     index('job_assigneeId').on(table.assigneeId, table.status, table.dueDate),
   ],
@@ -105,6 +106,7 @@ export const surveyResponses = sqliteTable(
   (table) => [
     index('surveyResponse_jobId').on(table.jobId),
     index('surveyResponse_siteId').on(table.siteId),
+    index('surveyResponse_status').on(table.status),
   ],
 );
 

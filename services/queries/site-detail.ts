@@ -35,10 +35,12 @@ export async function findSiteDetail(db: Db, siteId: string): Promise<SiteDetail
     .select({ survey: surveyResponses.data })
     .from(surveyResponses)
     .where(and(eq(surveyResponses.siteId, siteId), isNull(surveyResponses.deletedAt)));
+  // Saves `listJobs` a query for each status that no job of the site has.
+  const statuses = (await listRecords(db, 'job', 'siteId', [siteId])).map(({ status }) => status);
   return {
     site,
     candidates: (await listRecords(db, 'candidate', 'siteId', [siteId])).sort(compareCandidates),
-    jobItems: await listJobs(db, { siteId }, MAX_JOB_COUNT),
+    jobItems: await listJobs(db, { siteId, statuses }, MAX_JOB_COUNT),
     surveys: surveyRows
       .map(({ survey }) => survey)
       .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt)),

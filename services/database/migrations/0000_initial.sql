@@ -115,7 +115,7 @@ CREATE TABLE `job` (
 	`data` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `job_siteId` ON `job` (`siteId`);--> statement-breakpoint
+CREATE INDEX `job_siteId` ON `job` (`siteId`,`status`,`dueDate`);--> statement-breakpoint
 CREATE INDEX `job_status` ON `job` (`status`,`dueDate`);--> statement-breakpoint
 CREATE INDEX `job_assigneeId` ON `job` (`assigneeId`,`status`,`dueDate`);--> statement-breakpoint
 CREATE TABLE `message` (
@@ -171,7 +171,7 @@ CREATE TABLE `site` (
 	`data` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `site_codeKey` ON `site` (`codeKey`);--> statement-breakpoint
+CREATE INDEX `site_codeKey` ON `site` (`codeKey`,`code`,`name`);--> statement-breakpoint
 CREATE INDEX `site_position` ON `site` (`plannedLat`,`plannedLng`);--> statement-breakpoint
 CREATE TABLE `surveyResponse` (
 	`jobId` text GENERATED ALWAYS AS (data ->> 'jobId') STORED NOT NULL,
@@ -187,6 +187,7 @@ CREATE TABLE `surveyResponse` (
 --> statement-breakpoint
 CREATE INDEX `surveyResponse_jobId` ON `surveyResponse` (`jobId`);--> statement-breakpoint
 CREATE INDEX `surveyResponse_siteId` ON `surveyResponse` (`siteId`);--> statement-breakpoint
+CREATE INDEX `surveyResponse_status` ON `surveyResponse` (`status`);--> statement-breakpoint
 CREATE TABLE `user` (
 	`name` text GENERATED ALWAYS AS (data ->> 'name') STORED NOT NULL,
 	`role` text GENERATED ALWAYS AS (data ->> 'role') STORED NOT NULL,
