@@ -59,11 +59,13 @@ export function rejectValue(problem: Problem): Validation<never> {
 }
 
 export function validateSchema<Value>(schema: z.ZodType<Value>, input: unknown): Validation<Value> {
-  const result = schema.safeParse(input, { reportInput: true });
+  const result = schema.safeParse(input);
   if (result.success) {
     return acceptValue(result.data);
   }
-  const problems = result.error.issues.slice(0, MAX_PROBLEM_COUNT).map((issue) => ({
+  // Zod copies its options on each call, which costs as much as parsing a valid record.
+  const { error = result.error } = schema.safeParse(input, { reportInput: true });
+  const problems = error.issues.slice(0, MAX_PROBLEM_COUNT).map((issue) => ({
     ...describeIssue(issue),
     // An invalid key is itself unstorable input, so the problem names its parent.
     field: (issue.code === 'invalid_key' ? issue.path.slice(0, -1) : issue.path).join('.'),

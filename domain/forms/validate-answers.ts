@@ -67,8 +67,12 @@ export function validateAnswer(question: Question, answer: Answer | undefined): 
 
 /** The problems that block a submission, in form order, each with its answer key as `field`. */
 export function validateAnswers(form: FormDefinition, state: FormState): Problem[] {
-  return listVisibleQuestions(form, state).flatMap((question) => {
+  const problems: Problem[] = [];
+  for (const question of listVisibleQuestions(form, state)) {
     const problem = validateAnswer(question, state.values[question.answerKey]);
-    return problem ? [{ ...problem, field: question.answerKey }] : [];
-  });
+    if (problem) {
+      problems.push({ ...problem, field: question.answerKey });
+    }
+  }
+  return problems;
 }

@@ -30,13 +30,13 @@ export function recordHistory(
   const pickFields = (record: Payload): Payload =>
     Object.fromEntries(fields.map((field) => [field, record[field]]));
   context.records.putRecord('history', {
-    ...createBaseFields(context, item.updatedAt),
-    updatedAt: context.now,
     entity: item.entity,
     entityId: item.entityId,
     action,
     actorId: context.actor.id,
     previousValues: pickFields(current),
     values: pickFields(next),
+    ...createBaseFields(context, item.updatedAt),
+    updatedAt: context.now,
   });
 }

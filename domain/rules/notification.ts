@@ -29,7 +29,6 @@ export function notifyUsers(
   for (const userId of new Set(userIds)) {
     if (userId !== context.actor.id) {
       context.records.putRecord('notification', {
-        ...createBaseFields(context, context.now),
         userId,
         kind,
         refId,
@@ -37,6 +36,7 @@ export function notifyUsers(
         actorId: context.actor.id,
         jobStatus: jobStatus ?? null,
         excerpt,
+        ...createBaseFields(context, context.now),
       });
     }
   }

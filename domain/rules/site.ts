@@ -53,12 +53,12 @@ export async function ensurePrimaryCandidate(context: RuleContext, siteId: strin
     return;
   }
   const primary = candidateSchema.parse({
-    ...createBaseFields(context, site.createdAt),
     siteId,
     kind: 'primary',
     label: PRIMARY_LABEL,
     plannedLat: site.plannedLat,
     plannedLng: site.plannedLng,
+    ...createBaseFields(context, site.createdAt),
   });
   context.records.putRecord('candidate', primary);
 }

@@ -86,5 +86,5 @@ export async function applyPush(
       await ensurePrimaryCandidate(context, entityId);
     }
   }
-  return { results: entries.flatMap((entry) => results.get(getKey(entry)) ?? []), newReceipts };
+  return { results: entries.map((entry) => results.get(getKey(entry)) as PushResult), newReceipts };
 }

@@ -22,15 +22,23 @@ function listItemLookups(item: PushItem, { actor, records }: RuleContext): Looku
   ];
 }
 
+function listLookups(items: readonly PushItem[], context: RuleContext): Lookup[] {
+  const lookups: Lookup[] = [];
+  for (const item of items) {
+    lookups.push(...listItemLookups(item, context));
+  }
+  return lookups;
+}
+
 /** Loads what the rules will read for `items`, with at most two calls to the record source. */
 export async function prefetchItems(
   items: readonly PushItem[],
   context: RuleContext,
 ): Promise<void> {
-  await context.records.prefetch(items.flatMap((item) => listItemLookups(item, context)));
+  await context.records.prefetch(listLookups(items, context));
   // An update names its references only through the stored record, and a survey through its job.
   const indirectItems = items.filter(
     ({ op, entity }) => op !== 'create' || entity === 'surveyResponse',
   );
-  await context.records.prefetch(indirectItems.flatMap((item) => listItemLookups(item, context)));
+  await context.records.prefetch(listLookups(indirectItems, context));
 }

@@ -15,8 +15,9 @@ export const pushItemSchema = z.object({
   entity: z.enum(ENTITY_NAMES),
   entityId: idSchema,
   op: z.enum(OPERATIONS),
+  // An object schema would copy each payload, whose fields are validated with its record.
   payload: z
-    .looseObject({})
+    .custom<Payload>((payload) => typeof payload === 'object' && !Array.isArray(payload))
     .nullish()
     .transform((payload): Payload => payload ?? {}),
   updatedAt: instantSchema,

@@ -90,10 +90,14 @@ export class UnitOfWork {
     if (!loadedValues.has(value)) {
       await this.prefetch([{ entity, field, value }]);
     }
-    return [...(idsByValue.get(value) ?? [])].flatMap((id) => {
+    const records: EntityRecord<Entity>[] = [];
+    for (const id of idsByValue.get(value) ?? []) {
       const record = this.peekRecord(entity, id);
-      return record && (record as Payload)[field] === value ? [record] : [];
-    });
+      if (record && (record as Payload)[field] === value) {
+        records.push(record);
+      }
+    }
+    return records;
   }
 
   /** Call after `findRecord(entity, id)`. */

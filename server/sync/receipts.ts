@@ -12,15 +12,24 @@ const INPUT = 'json_to_recordset($1) as input("userId" uuid, "itemId" text, resu
 const SELECT_RECEIPTS = `select "userId", "itemId", stored.result from ${INPUT},
   lateral (select result from receipts where user_id = "userId" and item_id = "itemId" limit 1) stored`;
 
-const INSERT_RECEIPTS = `insert into receipts (user_id, item_id, result) select * from ${INPUT}`;
+const INSERT_RECEIPTS = `insert into receipts (user_id, item_id)
+  select distinct "userId", "itemId" from ${INPUT}`;
+
+const UPSERT_RECEIPTS = `insert into receipts (user_id, item_id, result) select * from ${INPUT}
+  on conflict (user_id, item_id) do update set result = excluded.result`;
 
 /** The receipts that one transaction reads and adds. Requires the org's lock. */
 export class ReceiptStore {
   private readonly receiptsByUser = new Map<string, Map<string, PushResult>>();
-  private readonly newRows: ReceiptRow[] = [];
+  private readonly failureRows: ReceiptRow[] = [];
+  private insertion: Promise<unknown> | undefined;
 
   constructor(private readonly transaction: Transaction) {}
 
+  /**
+   * Also starts to insert an `ok` receipt for each new key, which PostgreSQL does while the rules
+   * run.
+   */
   async loadReceipts(keys: readonly ReceiptKey[]): Promise<void> {
     const rows = await queryPrepared<ReceiptRow>(this.transaction, SELECT_RECEIPTS, [
       JSON.stringify(keys),
@@ -28,6 +37,10 @@ export class ReceiptStore {
     for (const { userId, itemId, result } of rows) {
       this.getReceipts(userId).set(itemId, result ?? { id: itemId, status: 'ok' });
     }
+    const newKeys = keys.filter(({ userId, itemId }) => !this.getReceipts(userId).has(itemId));
+    this.insertion = queryPrepared(this.transaction, INSERT_RECEIPTS, [JSON.stringify(newKeys)]);
+    // Marks the rejection as handled until `storeAddedReceipts` reports it.
+    this.insertion.catch(() => {});
   }
 
   getReceipts(userId: string): Map<string, PushResult> {
@@ -39,11 +52,16 @@ export class ReceiptStore {
   addReceipts(userId: string, receipts: Receipts): void {
     for (const [itemId, result] of receipts) {
       this.getReceipts(userId).set(itemId, result);
-      this.newRows.push(result.status === 'ok' ? { userId, itemId } : { userId, itemId, result });
+      if (result.status !== 'ok') {
+        this.failureRows.push({ userId, itemId, result });
+      }
     }
   }
 
   async storeAddedReceipts(): Promise<void> {
-    await queryPrepared(this.transaction, INSERT_RECEIPTS, [JSON.stringify(this.newRows)]);
+    await this.insertion;
+    if (this.failureRows.length > 0) {
+      await queryPrepared(this.transaction, UPSERT_RECEIPTS, [JSON.stringify(this.failureRows)]);
+    }
   }
 }
