@@ -7,11 +7,15 @@ const STEP_COUNT = 800;
 const cluster = startCluster();
 
 process.on('message', async (seed: number) => {
-  try {
-    process.send({ episode: await runEpisode(await cluster, generateScripts(seed, STEP_COUNT)) });
-  } catch (error) {
-    console.error(`seed ${seed}:`, error);
-    process.send({ episode: null });
+  const episode = await runEpisode(await cluster, generateScripts(seed, STEP_COUNT)).catch(
+    (error) => {
+      console.error(`seed ${seed}:`, error);
+      return null;
+    },
+  );
+  // Sending on a closed channel would end the process before it drops its database.
+  if (process.connected) {
+    process.send({ episode });
   }
 });
 process.on('disconnect', async () => {
