@@ -2,7 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { CHROMIUM_LAUNCH_OPTIONS } from '@/dev/chromium';
 
 export default defineConfig({
-  testDir: 'test/browser',
+  projects: [
+    { name: 'flows', testDir: 'test/browser' },
+    { name: 'screens', testDir: 'test/screens' },
+  ],
   globalSetup: './test/browser/support/global-setup.ts',
   fullyParallel: true,
   workers: 2,

@@ -19,6 +19,7 @@ async function previewImport(page: Page) {
 async function zoomIntoCenter(page: Page) {
   await getMap(page).press('+');
   await getMap(page).press('+');
+  await getMap(page).blur();
 }
 
 export const OFFICE_GROUP: EntryGroup = {
@@ -26,7 +27,7 @@ export const OFFICE_GROUP: EntryGroup = {
   account: 'coordinator',
   entries: [
     { name: 'office-jobs', link: '/' },
-    { name: 'map', link: '/map', steps: [zoomIntoCenter, /^Site: Baker Street/] },
+    { name: 'map', link: '/map', steps: [zoomIntoCenter] },
     { name: 'office-sites', link: '/sites' },
     { name: 'office-site', link: '/site/:submittedSite' },
     { name: 'site-editor', link: '/office/site-editor?id=:assignedSite' },
