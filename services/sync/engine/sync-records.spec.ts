@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { MAX_PUSH_BYTES } from '@/domain/limits';
+import { assets } from '@/services/database/record-tables';
 import { SUBMISSION, createFakeOrg, createPhotoBytes } from '@/test/fake/fake-org';
 import { FAKE_PASSWORD } from '@/test/fake/fake-backend';
 import { NETWORK_FAULTS, buildReply } from '@/test/support/phone-faults';
@@ -46,6 +47,23 @@ describe('pull', () => {
     expect(backend.requests[0].params.since).not.toBeNull();
     expect(phone.status.hasCompletedFirstSync).toBe(true);
     expect(await phone.listRecords('job')).toEqual(backend.listRecords('job'));
+  });
+
+  it("stores no page between the statements of a screen's query", async () => {
+    const { backend, phone, siteId, pushFromOffice } = await createFakeOrg();
+    for (let index = 0; index < 10; index += 1) {
+      await pushFromOffice(buildAssetItem(siteId));
+    }
+    backend.pageSize = 1;
+    const countAssets = () => phone.store.db.$count(assets);
+    const syncing = phone.sync();
+    await new Promise((resolve) => phone.store.database.watchChanges(resolve));
+
+    const counts = [await countAssets(), await countAssets(), await countAssets()];
+    await syncing;
+
+    expect(counts).toEqual([1, 1, 1]);
+    expect(await countAssets()).toBe(10);
   });
 
   it('lays a queued change over the pulled copy', async () => {
