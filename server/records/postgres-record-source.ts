@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { tagRecord, type EntityRecord, type TaggedRecord } from '@/domain/records/entities';
 import type { EntityName } from '@/domain/records/entity-name';
 import type { RecordQuery, RecordSource } from '@/domain/sync/record-source';
@@ -7,6 +8,15 @@ import { queryPrepared } from '@/server/database/prepared-statement';
 import { RECORD_SQL, quoteColumn } from '@/server/records/record-sql';
 
 type RecordRow = { readonly entity: EntityName; readonly json: string };
+
+const TEMPLATE_CACHE_CHARACTER_COUNT = 2_000_000;
+
+/** By JSON text, so never stale. Parsing a template takes longer than validating a survey with it. */
+const parsedTemplates = new LRUCache<string, EntityRecord>({
+  maxSize: TEMPLATE_CACHE_CHARACTER_COUNT,
+  sizeCalculation: (_, json) => json.length,
+  memoMethod: (json) => JSON.parse(json),
+});
 
 function buildSelect({ entity, field }: RecordQuery, index: number, orgParameter: string): string {
   const { table, json } = RECORD_SQL[entity];
@@ -37,7 +47,8 @@ export class PostgresRecordSource implements RecordSource {
       [...queries.map(({ values }) => values), ...orgValues],
     );
     return rows.map(({ entity, json }) => {
-      const record: EntityRecord = JSON.parse(json);
+      const record: EntityRecord =
+        entity === 'formTemplate' ? parsedTemplates.memo(json) : JSON.parse(json);
       this.loadedRecords.set(
         `${entity}/${record.id}`,
         this.getLoadedRecord(entity, record.id) ?? record,
