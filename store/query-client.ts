@@ -46,10 +46,11 @@ export function connectQueryClient(
     void queryClient.invalidateQueries(matchQueries(topics));
   }
 
-  function refetchDuringBulkPull(): void {
-    bulkTimer = undefined;
+  async function refetchDuringBulkPull(): Promise<void> {
     // A fetch that waits behind the pull's transactions would never finish if it were restarted.
-    void queryClient.invalidateQueries(matchQueries(bulkTopics), { cancelRefetch: false });
+    await queryClient.invalidateQueries(matchQueries(bulkTopics), { cancelRefetch: false });
+    // The pull yields to queries, so the next interval starts only once these have finished.
+    bulkTimer = undefined;
   }
 
   const unwatchChanges = store.database.watchChanges((topics) => {
