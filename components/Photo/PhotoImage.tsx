@@ -8,7 +8,7 @@ import { usePhotoUri } from '@/hooks/usePhotoUri';
 import type { PhotoFile } from '@/services/photos/photo-library';
 
 /** Three tiles fit in a card on the narrowest phone. */
-export const PHOTO_TILE_SIZE = 92;
+const PHOTO_TILE_SIZE = 92;
 
 type PhotoImageProps = { readonly file: PhotoFile; readonly size?: number };
 

@@ -26,6 +26,7 @@ const LINKS = {
   '/job/[id]/install': '/job/:installJob/install',
   '/notification': '/notification?kind=message&refId=:site',
   '/office/job-editor': '/office/job-editor?id=:surveyJob',
+  '/office/jobs': '/office/jobs?list=overdue',
   '/office/review/[id]': '/office/review/:surveyJob',
   '/office/site-editor': '/office/site-editor?id=:site',
   '/photo/[id]': '/photo/:photo',
