@@ -9,7 +9,7 @@ export type Credentials = { email: string; password?: string };
 
 /** A fresh install, in a browser context of its own, positioned at `SITE_POINT`. */
 export async function installApp(
-  browser: Browser,
+  browser: Pick<Browser, 'newContext'>,
   serverUrl: string,
   { device, ...contextOptions }: PhoneOptions = {},
 ) {
