@@ -20,21 +20,21 @@ const ALLOWED_IMPORTS = {
   server: SHARED,
 };
 
-const PARENT_IMPORT = { regex: '^\\.\\./', message: 'Use a root-relative import (@/…).' };
+const RELATIVE_IMPORT = { regex: '^\\.', message: 'Use a root-relative import (@/…).' };
 const DATE_FNS_IMPORT = {
   regex: '^date-fns(/locale)?$',
   message:
     'Import one function or locale (date-fns/addDays): Metro bundles all that an index exports.',
 };
 const PLATFORM_IMPORT = {
-  regex: '^(?!@/|\\./|zod$|fast-deep-equal$|date-fns)',
+  regex: '^(?!@/|zod$|fast-deep-equal$|date-fns)',
   message: 'domain/ runs on the phone and on the server: it imports no React, Expo or Node module.',
 };
 
 function restrictImports([directory, allowedDirectories]) {
   const allowed = [directory, ...allowedDirectories];
   const patterns = [
-    PARENT_IMPORT,
+    RELATIVE_IMPORT,
     DATE_FNS_IMPORT,
     {
       regex: `^@/(?!(${allowed.join('|')})(/|$))`,

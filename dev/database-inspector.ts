@@ -10,7 +10,7 @@ const UUID_PATTERN = /[0-9a-f]{8}-[0-9a-f-]{27}/g;
 const SITE_CHILD_ENTITIES = ['job', 'candidate', 'surveyResponse', 'asset', 'violation'] as const;
 
 /** Reads the signed-in user's database from outside the app, for the dev panel and browser tests. */
-export type DatabaseInspector = {
+type DatabaseInspector = {
   /** The service to hand to the app. */
   readonly service: DatabaseService;
   readonly findCurrentSite: FindCurrentSite;

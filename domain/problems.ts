@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { interpolateMessage } from '@/domain/interpolate-message';
 import englishMessages from '@/locales/en/rules.json';
 
-export type ProblemCode = keyof typeof englishMessages;
+type ProblemCode = keyof typeof englishMessages;
 
 /** Why a rule refused a write. The app shows it as `t('rules:<code>', params)`. */
 export type Problem = {

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { useSession } from './useSession';
+import { useSession } from '@/hooks/useSession';
 
 const TICK_INTERVAL_MS = 30_000;
 

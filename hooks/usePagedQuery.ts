@@ -1,7 +1,7 @@
 import { hashKey, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ChangeTopic, Db } from '@/services/database/local-database';
-import { useLocalQuery } from './useLocalQuery';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
 
 const PAGE_SIZE = 50;
 

@@ -1,5 +1,5 @@
 import { toCalendarDate } from '@/utils/to-calendar-date';
-import { useClock } from './useClock';
+import { useClock } from '@/hooks/useClock';
 
 /** The calendar date in the phone's time zone. */
 export function useToday(): string {

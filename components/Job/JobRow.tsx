@@ -7,7 +7,7 @@ import { JobStatusPill } from '@/components/Status/JobStatusPill';
 import { JOB_TYPE_ICONS } from '@/constants/appearances';
 import { useSession } from '@/hooks/useSession';
 import type { JobListItem } from '@/services/queries/jobs';
-import { DueDateMark } from './DueDateMark';
+import { DueDateMark } from '@/components/Job/DueDateMark';
 
 type JobRowProps = {
   readonly item: JobListItem;

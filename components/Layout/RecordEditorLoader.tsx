@@ -4,7 +4,7 @@ import type { EntityRecord } from '@/domain/records/entities';
 import type { EntityName } from '@/domain/records/entity-name';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { findRecord } from '@/services/database/records';
-import { QueryScreen } from './QueryScreen';
+import { QueryScreen } from '@/components/Layout/QueryScreen';
 
 type RecordEditorLoaderProps<Entity extends EntityName> = {
   readonly entity: Entity;

@@ -11,7 +11,7 @@ import { formatDistance } from '@/domain/units/length';
 import { useDevice } from '@/hooks/useDevice';
 import { useUnits } from '@/hooks/useUnits';
 import type { FixState } from '@/services/location/watch-fix';
-import { FixDetails } from './FixDetails';
+import { FixDetails } from '@/components/Location/FixDetails';
 
 type FixStatusProps = { readonly state: FixState; readonly plannedPoint: Point | null };
 

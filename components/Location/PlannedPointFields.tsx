@@ -12,7 +12,7 @@ import type { Site } from '@/domain/records/site';
 import { toCoordinateTexts, type PlannedPointTexts } from '@/domain/sites/planned-point-form';
 import { pointPickerRoute } from '@/hooks/map/pointPickerRoute';
 import { requestPosition } from '@/store/position-request-store';
-import { CoordinateField } from './CoordinateField';
+import { CoordinateField } from '@/components/Location/CoordinateField';
 
 /** The `plannedLat` and `plannedLng` fields of the form in the enclosing `FormProvider`. */
 export function PlannedPointFields({ site }: { readonly site: Site | null }): ReactElement {

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { usePositionRequestStore } from '@/store/position-request-store';
-import { PositionSheet } from './PositionSheet';
+import { PositionSheet } from '@/components/Location/PositionSheet';
 
 /** Serves `requestPosition`. A sign-out unmounts it, which cancels the open request. */
 export function PositionRequestHost(): ReactElement | null {

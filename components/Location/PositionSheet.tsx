@@ -4,7 +4,7 @@ import { Button } from '@/components/Button/Button';
 import { Sheet } from '@/components/Overlay/Sheet';
 import { useFixState } from '@/hooks/location/useFixState';
 import type { PositionRequest } from '@/store/position-request-store';
-import { FixStatus } from './FixStatus';
+import { FixStatus } from '@/components/Location/FixStatus';
 
 /** A fix that arrives within this time is taken without flashing the sheet. */
 const SHEET_DELAY_MS = 700;

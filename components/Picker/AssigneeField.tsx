@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '@/components/Input/Field';
 import { PickerField } from '@/components/Input/PickerField';
 import { useRecord } from '@/hooks/useRecord';
-import { AssigneePickerSheet } from './AssigneePickerSheet';
+import { AssigneePickerSheet } from '@/components/Picker/AssigneePickerSheet';
 
 type AssigneeFieldProps = FieldProps & {
   readonly value: string | null;

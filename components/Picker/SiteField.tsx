@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '@/components/Input/Field';
 import { PickerField } from '@/components/Input/PickerField';
 import { useRecord } from '@/hooks/useRecord';
-import { SitePickerSheet } from './SitePickerSheet';
+import { SitePickerSheet } from '@/components/Picker/SitePickerSheet';
 
 type SiteFieldProps = FieldProps & {
   readonly value: string | null;

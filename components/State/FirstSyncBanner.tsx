@@ -5,7 +5,7 @@ import { Card } from '@/components/Card/Card';
 import { Banner } from '@/components/Status/Banner';
 import { useManualSync } from '@/hooks/useManualSync';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { LoadingState } from './LoadingState';
+import { LoadingState } from '@/components/State/LoadingState';
 
 /** Says that a list is incomplete, until the first sync has ended. */
 export function FirstSyncBanner(): ReactElement | null {

@@ -39,7 +39,7 @@ export type MissingValue = {
   readonly sector?: number;
 };
 
-export type RegistrationSource = {
+type RegistrationSource = {
   readonly sasUserId: string | null;
   readonly form: FormDefinition;
   readonly survey: Pick<SurveyResponse, 'values' | 'repeatCounts' | 'lat' | 'lng'>;

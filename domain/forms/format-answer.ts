@@ -4,7 +4,7 @@ import type { UnitSystem } from '@/domain/records/org';
 import type { Answer } from '@/domain/records/survey-response';
 import { formatLength } from '@/domain/units/length';
 
-export type AnswerFormat = {
+type AnswerFormat = {
   readonly units: UnitSystem;
   readonly booleanLabels: { readonly true: string; readonly false: string };
 };

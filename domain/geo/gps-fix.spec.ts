@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { SITE_POINT } from '@/test/support/push-items';
-import { evaluateReading } from './gps-fix';
+import { evaluateReading } from '@/domain/geo/gps-fix';
 
 const NOW_MS = Date.parse('2027-03-01T12:00:00Z');
 const HOUR_MS = 3_600_000;

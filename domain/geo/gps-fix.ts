@@ -1,5 +1,5 @@
-import { MAX_GPS_ACCURACY_M } from './geofence';
-import type { Point } from './point';
+import { MAX_GPS_ACCURACY_M } from '@/domain/geo/geofence';
+import type { Point } from '@/domain/geo/point';
 
 export const MAX_FIX_AGE_MS = 15_000;
 

@@ -1,6 +1,6 @@
 export type Axis = 'lat' | 'lng';
 
-export type Angle = {
+type Angle = {
   readonly degrees: number;
   /** The axis that the hemisphere letter implies, or null without one. */
   readonly axis: Axis | null;

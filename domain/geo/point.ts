@@ -1,6 +1,6 @@
 export type Point = { readonly lat: number; readonly lng: number };
 
-export const EARTH_RADIUS_M = 6_371_008.8;
+const EARTH_RADIUS_M = 6_371_008.8;
 
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;

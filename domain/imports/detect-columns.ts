@@ -1,6 +1,6 @@
 import { IMPORT_FIELDS, type ImportField } from '@/domain/imports/protocol';
 
-export type ColumnMatch = {
+type ColumnMatch = {
   /** More than one means that the headers alone cannot decide. */
   readonly indexes: readonly number[];
   /** The index of the pattern that matched. Lower is more certain. */

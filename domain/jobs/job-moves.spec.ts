@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import type { Job } from '@/domain/records/job';
 import { SITE_POINT } from '@/test/support/push-items';
-import { buildSubmitMoves } from './job-moves';
+import { buildSubmitMoves } from '@/domain/jobs/job-moves';
 
 const SUBMISSION = { ...SITE_POINT, gpsAccuracyM: 5, gpsMocked: false, overrideReason: null };
 

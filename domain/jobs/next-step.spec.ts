@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import type { Candidate } from '@/domain/records/candidate';
 import type { Job } from '@/domain/records/job';
 import type { SurveyResponse } from '@/domain/records/survey-response';
-import { getCrewSteps, selectShownJob } from './next-step';
+import { getCrewSteps, selectShownJob } from '@/domain/jobs/next-step';
 
 const [PRIMARY, ALTERNATE] = [{ id: 'primary' }, { id: 'alternate' }] as Candidate[];
 const RETURNED = { status: 'returned', reviewedAt: '2027-03-02T00:00:00.000Z' };

@@ -2,7 +2,7 @@ import { getSurveyProgress, type SurveyProgress } from '@/domain/forms/survey-pr
 import type { Candidate } from '@/domain/records/candidate';
 import { isSurveyJobType, type Job } from '@/domain/records/job';
 import type { SurveyResponse } from '@/domain/records/survey-response';
-import { canWorkOnJob } from './job-state';
+import { canWorkOnJob } from '@/domain/jobs/job-state';
 
 export type WorkStep = {
   readonly verb: 'start' | 'continue' | 'correct';

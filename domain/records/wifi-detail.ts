@@ -10,7 +10,7 @@ import {
 export const WIFI_BANDS = ['2.4', '5', '6'] as const;
 export type WifiBand = (typeof WIFI_BANDS)[number];
 
-export const MAX_SSID_BYTES = 32;
+const MAX_SSID_BYTES = 32;
 
 function listChannels(first: number, last: number, step: number): number[] {
   return Array.from({ length: (last - first) / step + 1 }, (_, index) => first + index * step);

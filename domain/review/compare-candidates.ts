@@ -2,7 +2,7 @@ import type { FormField } from '@/domain/records/form-template';
 import type { Answer } from '@/domain/records/survey-response';
 import { listAnswers, type ReviewedSurvey } from '@/domain/review/job-review';
 
-export type AnswerComparison = {
+type AnswerComparison = {
   readonly answerKey: string;
   readonly label: string;
   /** By candidate id. Each has its own field, since template versions may differ. */

@@ -1,7 +1,7 @@
 import { listVisibleQuestions } from '@/domain/forms/layout';
 import { listCurrentPhotos, type JobReview, type ReviewedSurvey } from '@/domain/review/job-review';
 
-export type PhotoArrival = { readonly arrivedCount: number; readonly totalCount: number };
+type PhotoArrival = { readonly arrivedCount: number; readonly totalCount: number };
 
 function listSubmittedPhotoIds({ template, survey }: ReviewedSurvey): string[] {
   return listVisibleQuestions(template, survey).flatMap(({ answerKey }) => {

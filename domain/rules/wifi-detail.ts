@@ -5,7 +5,7 @@ import { buildIdLookup, requireRecord } from '@/domain/rules/references';
 import type { Rule } from '@/domain/rules/rule';
 import { assertNoProblems } from '@/domain/rules/rule-error';
 
-export function validateChannel(band: WifiBand, channel: number): Problem[] {
+function validateChannel(band: WifiBand, channel: number): Problem[] {
   return WIFI_CHANNELS[band].includes(channel)
     ? []
     : [{ code: 'invalid_channel', field: 'channel', params: { band, channel } }];

@@ -6,7 +6,7 @@ import {
   candidateFormSchema,
   listLabelChoices,
   toCandidateFormValues,
-} from './candidate-form';
+} from '@/domain/sites/candidate-form';
 
 async function createCandidateEditor() {
   const { phone, backend, siteId } = await createFakeOrg();

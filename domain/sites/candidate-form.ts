@@ -7,7 +7,7 @@ import {
   plannedPointFormSchema,
   toPlannedPointTexts,
   type PlannedPointTexts,
-} from './planned-point-form';
+} from '@/domain/sites/planned-point-form';
 
 const surveyedLocationSchema = candidateSchema.pick({
   surveyedLat: true,
@@ -24,7 +24,7 @@ export const candidateFormSchema = plannedPointFormSchema.extend({
 
 export type SurveyedLocation = z.output<typeof surveyedLocationSchema>;
 
-export type CandidateFormValues = PlannedPointTexts & {
+type CandidateFormValues = PlannedPointTexts & {
   /** `PRIMARY_LABEL` or an alternate's letter. */
   readonly label: string;
   readonly surveyedLocation: SurveyedLocation;

@@ -3,7 +3,7 @@ import { RuleError } from '@/domain/rules/rule-error';
 import { applyItem, prepareItem, type PreparedItem } from '@/domain/sync/apply-item';
 import type { PushItem } from '@/domain/sync/protocol';
 
-export type GroupFailure = { readonly item: PushItem; readonly error: RuleError };
+type GroupFailure = { readonly item: PushItem; readonly error: RuleError };
 
 async function finishItem({ request, rule }: PreparedItem): Promise<void> {
   const record = request.records.peekRecord(request.item.entity, request.item.entityId);

@@ -10,7 +10,7 @@ import { reportFailure, toPushResult } from '@/domain/sync/report-failure';
 /** The first result of each of one user's item ids. */
 export type Receipts = ReadonlyMap<string, PushResult>;
 
-export type PushOutcome = {
+type PushOutcome = {
   /** One for each entry, in order. */
   readonly results: readonly PushResult[];
   /** To store in the same transaction as `context.records.listChanges()`. */

@@ -25,7 +25,7 @@ export const pushItemSchema = z.object({
 });
 export type PushItem = z.infer<typeof pushItemSchema>;
 
-export const REJECTION_REASONS = [
+const REJECTION_REASONS = [
   'invalid',
   'forbidden',
   'not_found',

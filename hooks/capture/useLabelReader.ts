@@ -11,7 +11,7 @@ import { createRepeatFilter } from '@/utils/repeat-filter';
 const REPEAT_TIMEOUT_MS = 2500;
 
 /** After `finished` nothing more is read. After `refused` the user is told what the label lacks. */
-export type ScanOutcome = 'finished' | 'accepted' | 'refused' | 'ignored';
+type ScanOutcome = 'finished' | 'accepted' | 'refused' | 'ignored';
 export type LabelHandler = (label: ScannedLabel) => ScanOutcome | Promise<ScanOutcome>;
 
 export type RefusedRead = { readonly reason: MissingSerialReason; readonly barcode?: string };

@@ -15,7 +15,7 @@ type ServerFile = {
   readonly estimatedByteCount?: number;
 };
 
-export type DownloadProgress = { readonly byteCount: number; readonly estimatedByteCount?: number };
+type DownloadProgress = { readonly byteCount: number; readonly estimatedByteCount?: number };
 
 export type FileDownload = {
   /**

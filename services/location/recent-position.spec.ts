@@ -6,7 +6,7 @@ import {
   MAX_RECENT_POSITION_AGE_MS,
   recentPositionStore,
   trackRecentPosition,
-} from './recent-position';
+} from '@/services/location/recent-position';
 
 const getFix = () => recentPositionStore.getState().fix;
 

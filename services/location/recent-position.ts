@@ -2,7 +2,7 @@ import type { GpsFix } from '@/domain/geo/gps-fix';
 import { getDistanceM } from '@/domain/geo/point';
 import type { Unsubscribe } from '@/services/device/subscription';
 import { createStore } from 'zustand/vanilla';
-import { watchFix, type FixState, type LocationDevice } from './watch-fix';
+import { watchFix, type FixState, type LocationDevice } from '@/services/location/watch-fix';
 
 export const MAX_RECENT_POSITION_AGE_MS = 120_000;
 const MIN_REPORTED_CHANGE_M = 5;

@@ -1,7 +1,7 @@
 import { expect, it, vi } from 'vitest';
 import { MAX_FIX_AGE_MS } from '@/domain/geo/gps-fix';
 import { createLocationDevice } from '@/test/support/location-device';
-import { FIX_TIMEOUT_MS, watchFix, type LocationDevice } from './watch-fix';
+import { FIX_TIMEOUT_MS, watchFix, type LocationDevice } from '@/services/location/watch-fix';
 
 async function startWatch(device: LocationDevice) {
   const statuses: string[] = [];

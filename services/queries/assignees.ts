@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { isOfficeRole, type User } from '@/domain/records/user';
 import { users } from '@/services/database/record-tables';
 import type { Db } from '@/services/database/local-database';
-import { matchesSearch } from './text-search';
+import { matchesSearch } from '@/services/queries/text-search';
 
 /** The authorized users by name, crews before the office. */
 export async function listAssignees(db: Db, search: string): Promise<User[]> {

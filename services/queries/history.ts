@@ -14,7 +14,7 @@ const REFERENCED_ENTITIES = {
   replacedById: 'asset',
 } as const;
 
-export type HistoryReferences = {
+type HistoryReferences = {
   /** By the id of each record that the entry refers to. */
   readonly names: Readonly<Record<string, string | null>>;
   /** For an entry of a survey, its form. */

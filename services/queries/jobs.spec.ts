@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { createFakeOrg } from '@/test/fake/fake-org';
 import { buildJobItem, buildUpdateItem } from '@/test/support/push-items';
-import { countJobs, listJobs, listWithdrawnJobsWithDrafts } from './jobs';
+import { countJobs, listJobs, listWithdrawnJobsWithDrafts } from '@/services/queries/jobs';
 
 /** Besides these audits, the org has an assigned survey that is due on 2027-03-01. */
 async function createJobDatabase() {

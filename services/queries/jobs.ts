@@ -16,7 +16,7 @@ import {
 import { OPEN_JOB_STATUSES, type Job, type JobStatus, type JobType } from '@/domain/records/job';
 import { jobs, sites, surveyResponses, users } from '@/services/database/record-tables';
 import type { Db } from '@/services/database/local-database';
-import { matchesSearch } from './text-search';
+import { matchesSearch } from '@/services/queries/text-search';
 
 export const JOB_LIST_ENTITIES = ['job', 'site', 'user'] as const;
 

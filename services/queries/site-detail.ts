@@ -5,7 +5,7 @@ import type { Db } from '@/services/database/local-database';
 import { surveyResponses } from '@/services/database/record-tables';
 import { findRecord, listRecords } from '@/services/database/records';
 import { and, eq, isNull } from 'drizzle-orm';
-import { listJobs, type JobListItem } from './jobs';
+import { listJobs, type JobListItem } from '@/services/queries/jobs';
 
 const MAX_JOB_COUNT = 200;
 

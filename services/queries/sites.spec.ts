@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { createFakeOrg } from '@/test/fake/fake-org';
 import { buildSiteItem } from '@/test/support/push-items';
-import { listSites } from './sites';
+import { listSites } from '@/services/queries/sites';
 
 const NAMES = ['PEÑA Boulevard', 'Pole [7] 100%', "O'Hare *east*"];
 

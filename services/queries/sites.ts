@@ -2,7 +2,7 @@ import { count } from 'drizzle-orm';
 import type { Site } from '@/domain/records/site';
 import { sites } from '@/services/database/record-tables';
 import type { Db } from '@/services/database/local-database';
-import { matchesSearch } from './text-search';
+import { matchesSearch } from '@/services/queries/text-search';
 
 type SiteFilter = { readonly search?: string };
 

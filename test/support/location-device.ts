@@ -1,7 +1,7 @@
 import { onTestFinished, vi } from 'vitest';
 import type { PositionReading } from '@/services/device/location';
 import type { LocationDevice } from '@/services/location/watch-fix';
-import { SITE_POINT } from './push-items';
+import { SITE_POINT } from '@/test/support/push-items';
 
 const DEFAULT_SETTINGS = { isGranted: true, isEnabled: true, isApproximate: false };
 

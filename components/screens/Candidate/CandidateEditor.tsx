@@ -25,7 +25,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useSession } from '@/hooks/useSession';
 import { requestPosition } from '@/store/position-request-store';
 import { showSuccessToast } from '@/store/toasts';
-import { SurveyedLocationSection } from './SurveyedLocationSection';
+import { SurveyedLocationSection } from '@/components/screens/Candidate/SurveyedLocationSection';
 
 type CandidateEditorProps = {
   readonly site: Site;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/Layout/QueryScreen';
 import { RecordEditorLoader } from '@/components/Layout/RecordEditorLoader';
 import { useSiteDetail } from '@/hooks/sites/useSiteDetail';
-import { CandidateEditor } from './CandidateEditor';
+import { CandidateEditor } from '@/components/screens/Candidate/CandidateEditor';
 
 export function CandidateEditorScreen(): ReactElement {
   const { t } = useTranslation('labels');

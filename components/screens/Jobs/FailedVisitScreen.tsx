@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/Layout/QueryScreen';
 import { useRecord } from '@/hooks/useRecord';
-import { FailedVisitForm } from './FailedVisitForm';
+import { FailedVisitForm } from '@/components/screens/Jobs/FailedVisitForm';
 
 export function FailedVisitScreen(): ReactElement {
   const { t } = useTranslation('jobs');

@@ -8,7 +8,7 @@ import { DEFAULT_JOB_VIEW, type JobView } from '@/domain/jobs/job-view';
 import { isOfficeRole } from '@/domain/records/user';
 import type { JobCounts } from '@/hooks/jobs/useJobCounts';
 import { useSession } from '@/hooks/useSession';
-import type { JobViewProps } from './job-view-props';
+import type { JobViewProps } from '@/components/screens/Jobs/job-view-props';
 
 const CARDS = {
   open: { color: 'ink', view: DEFAULT_JOB_VIEW },

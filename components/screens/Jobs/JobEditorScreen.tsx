@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { RecordEditorLoader } from '@/components/Layout/RecordEditorLoader';
-import { JobEditor } from './JobEditor';
+import { JobEditor } from '@/components/screens/Jobs/JobEditor';
 
 export function JobEditorScreen(): ReactElement {
   const { id, siteId } = useLocalSearchParams<{ id?: string; siteId?: string }>();

@@ -17,7 +17,7 @@ import {
 } from '@/domain/jobs/job-view';
 import { isOfficeRole } from '@/domain/records/user';
 import { useSession } from '@/hooks/useSession';
-import type { JobViewProps } from './job-view-props';
+import type { JobViewProps } from '@/components/screens/Jobs/job-view-props';
 
 export function JobFilterSheet({
   view,

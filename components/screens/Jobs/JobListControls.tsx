@@ -6,8 +6,8 @@ import { SearchField } from '@/components/List/SearchField';
 import { SegmentedControl } from '@/components/List/SegmentedControl';
 import { SPACING } from '@/constants/theme';
 import { countActiveFilters, selectStatusGroup, STATUS_GROUPS } from '@/domain/jobs/job-view';
-import type { JobViewProps } from './job-view-props';
-import { JobFilterSheet } from './JobFilterSheet';
+import type { JobViewProps } from '@/components/screens/Jobs/job-view-props';
+import { JobFilterSheet } from '@/components/screens/Jobs/JobFilterSheet';
 
 export function JobListControls({ view, onChange }: JobViewProps): ReactElement {
   const { t } = useTranslation('jobs');

@@ -7,7 +7,7 @@ import { countActiveFilters, NO_JOB_FILTERS } from '@/domain/jobs/job-view';
 import { isOfficeRole } from '@/domain/records/user';
 import { useSiteCount } from '@/hooks/sites/useSiteCount';
 import { useSession } from '@/hooks/useSession';
-import type { JobViewProps } from './job-view-props';
+import type { JobViewProps } from '@/components/screens/Jobs/job-view-props';
 
 type JobsEmptyStateProps = JobViewProps & {
   /** Of the user's jobs in any view. */

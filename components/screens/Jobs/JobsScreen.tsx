@@ -14,12 +14,12 @@ import { useJobList } from '@/hooks/jobs/useJobList';
 import { useSiteCount } from '@/hooks/sites/useSiteCount';
 import { useSession } from '@/hooks/useSession';
 import { FirstSyncBanner } from '@/components/State/FirstSyncBanner';
-import { JobCountCards } from './JobCountCards';
-import { JobListControls } from './JobListControls';
-import { JobListRow } from './JobListRow';
-import { JobsEmptyState } from './JobsEmptyState';
-import { SyncBadge } from './SyncBadge';
-import { WithdrawnJobsSection } from './WithdrawnJobsSection';
+import { JobCountCards } from '@/components/screens/Jobs/JobCountCards';
+import { JobListControls } from '@/components/screens/Jobs/JobListControls';
+import { JobListRow } from '@/components/screens/Jobs/JobListRow';
+import { JobsEmptyState } from '@/components/screens/Jobs/JobsEmptyState';
+import { SyncBadge } from '@/components/screens/Jobs/SyncBadge';
+import { WithdrawnJobsSection } from '@/components/screens/Jobs/WithdrawnJobsSection';
 
 export function JobsScreen(): ReactElement {
   const { t } = useTranslation(['jobs', 'common']);

@@ -17,7 +17,7 @@ import { useCandidateName } from '@/hooks/sites/useCandidateName';
 import { useOpenSurvey } from '@/hooks/survey/useOpenSurvey';
 import { useSession } from '@/hooks/useSession';
 import { useUnits } from '@/hooks/useUnits';
-import { SurveyRow } from './SurveyRow';
+import { SurveyRow } from '@/components/screens/SiteDetail/SurveyRow';
 
 type CandidateCardProps = {
   readonly candidate: Candidate;

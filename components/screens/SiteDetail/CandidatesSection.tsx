@@ -8,7 +8,7 @@ import { ALTERNATE_LABELS } from '@/domain/records/candidate';
 import { isSurveyJobType, type Job } from '@/domain/records/job';
 import { listFreeLabels } from '@/domain/rules/candidate';
 import type { SiteDetail } from '@/services/queries/site-detail';
-import { CandidateCard } from './CandidateCard';
+import { CandidateCard } from '@/components/screens/SiteDetail/CandidateCard';
 
 type CandidatesSectionProps = { readonly detail: SiteDetail; readonly job: Job | null };
 

@@ -11,7 +11,7 @@ import { useOpenSurvey } from '@/hooks/survey/useOpenSurvey';
 import { useSession } from '@/hooks/useSession';
 import type { SiteDetail } from '@/services/queries/site-detail';
 import { confirmAction } from '@/store/dialog-store';
-import { WORK_KINDS } from './work-kinds';
+import { WORK_KINDS } from '@/components/screens/SiteDetail/work-kinds';
 
 type CrewActionsProps = { readonly job: Job; readonly detail: SiteDetail };
 

@@ -19,7 +19,7 @@ import { isSurveyJobType, type Job } from '@/domain/records/job';
 import { isOfficeRole } from '@/domain/records/user';
 import { useRecord } from '@/hooks/useRecord';
 import { useSession } from '@/hooks/useSession';
-import { WORK_KINDS } from './work-kinds';
+import { WORK_KINDS } from '@/components/screens/SiteDetail/work-kinds';
 
 export function JobCard({ job }: { readonly job: Job }): ReactElement {
   const { t } = useTranslation(['jobs', 'labels']);

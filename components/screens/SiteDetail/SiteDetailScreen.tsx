@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/Layout/QueryScreen';
 import { useSiteDetail } from '@/hooks/sites/useSiteDetail';
-import { SiteTabs } from './SiteTabs';
+import { SiteTabs } from '@/components/screens/SiteDetail/SiteTabs';
 
 export function SiteDetailScreen(): ReactElement {
   const { t } = useTranslation('labels');

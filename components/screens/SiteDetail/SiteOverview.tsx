@@ -10,10 +10,10 @@ import { canWorkOnJob } from '@/domain/jobs/job-state';
 import type { Job } from '@/domain/records/job';
 import { useSession } from '@/hooks/useSession';
 import type { SiteDetail } from '@/services/queries/site-detail';
-import { CandidatesSection } from './CandidatesSection';
-import { JobCard } from './JobCard';
-import { JobNotices } from './JobNotices';
-import { OtherJobsSection } from './OtherJobsSection';
+import { CandidatesSection } from '@/components/screens/SiteDetail/CandidatesSection';
+import { JobCard } from '@/components/screens/SiteDetail/JobCard';
+import { JobNotices } from '@/components/screens/SiteDetail/JobNotices';
+import { OtherJobsSection } from '@/components/screens/SiteDetail/OtherJobsSection';
 
 type SiteOverviewProps = { readonly detail: SiteDetail; readonly job: Job | null };
 

@@ -19,9 +19,9 @@ import { useUnreadMessageCount } from '@/hooks/messages/useUnreadMessageCount';
 import { usePermission } from '@/hooks/usePermission';
 import { useSession } from '@/hooks/useSession';
 import type { SiteDetail } from '@/services/queries/site-detail';
-import { CrewActions } from './CrewActions';
-import { OfficeActions } from './OfficeActions';
-import { SiteOverview } from './SiteOverview';
+import { CrewActions } from '@/components/screens/SiteDetail/CrewActions';
+import { OfficeActions } from '@/components/screens/SiteDetail/OfficeActions';
+import { SiteOverview } from '@/components/screens/SiteDetail/SiteOverview';
 
 const TABS = ['overview', 'assets', 'violations', 'messages'] as const;
 

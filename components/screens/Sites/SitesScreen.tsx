@@ -16,7 +16,7 @@ import { useSiteCount } from '@/hooks/sites/useSiteCount';
 import { useSiteList } from '@/hooks/sites/useSiteList';
 import { useSession } from '@/hooks/useSession';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { SiteRow } from './SiteRow';
+import { SiteRow } from '@/components/screens/Sites/SiteRow';
 
 export function SitesScreen(): ReactElement {
   const { t } = useTranslation(['sites', 'common']);

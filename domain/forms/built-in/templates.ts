@@ -24,7 +24,7 @@ import type { FormTemplate } from '@/domain/records/form-template';
 import type { SurveyJobType } from '@/domain/records/job';
 import spanishTexts from '@/locales/es/built-in-forms.json';
 
-export type TemplateContent = Pick<
+type TemplateContent = Pick<
   FormTemplate,
   'type' | 'version' | 'sections' | 'fields' | 'translations'
 >;

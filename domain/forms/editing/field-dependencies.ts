@@ -26,7 +26,7 @@ const REGISTRATION_FIELD_KEYS = [
   'eirpCapability',
 ];
 
-export type FieldUse = {
+type FieldUse = {
   readonly usedBy: 'registration' | 'clearances' | 'conditions';
   /** Of the fields that are read, or for `conditions`, of the fields and sections that read them. */
   readonly labels: readonly string[];

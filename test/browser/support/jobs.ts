@@ -2,7 +2,14 @@ import { expect, type Page } from '@playwright/test';
 import { formatPoint } from '@/domain/geo/point';
 import { buildJobItem, buildSiteItem, SITE_POINT } from '@/test/support/push-items';
 import type { TestOrg } from '@/test/support/server-org';
-import { chooseOption, getButton, getField, getInput, getText, openTab } from './phone';
+import {
+  chooseOption,
+  getButton,
+  getField,
+  getInput,
+  getText,
+  openTab,
+} from '@/test/browser/support/phone';
 
 /** Adds a site and a job for the org's surveyor through the API. */
 export async function seedJob(org: TestOrg, jobFields: object = {}, siteFields: object = {}) {
