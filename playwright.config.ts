@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_LAUNCH_OPTIONS } from '@/dev/chromium';
 
@@ -8,7 +9,7 @@ export default defineConfig({
   ],
   globalSetup: './test/browser/support/global-setup.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: availableParallelism() >= 4 ? 3 : 2,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   forbidOnly: true,
