@@ -1,4 +1,6 @@
 import type { Point } from '@/domain/geo/point';
+import type { Database, Transaction } from '@/server/database/connection';
+import { runTransaction } from '@/server/database/transaction';
 
 /** A `Date` is an instant. */
 export type CellValue = string | number | boolean | Date | null;
@@ -35,22 +37,29 @@ type TableDefinition<Row> = {
   readonly columns: readonly ColumnDefinition<Row>[];
   /** The ids of the records, in the order of the export. */
   readonly ids: readonly { readonly id: string }[];
-  loadRows(ids: string[]): Promise<Row[]>;
+  loadRows(transaction: Transaction, ids: string[]): Promise<Row[]>;
   getTitle(row: Row): string;
   getPoint(row: Row): Point;
 };
 
 const CELLS_PER_BATCH = 4000;
 
-/** Loads one batch for each query, so that a slow download holds no database connection. */
+/**
+ * Loads each batch in a transaction of its own: a slow download then holds no connection, and the
+ * planner settings of `runTransaction` join by key instead of scanning a table for every batch.
+ */
 async function* readBatches<Row extends { id: string }>(
+  database: Database,
   definition: TableDefinition<Row>,
 ): AsyncGenerator<ExportRow[]> {
   const { columns, ids } = definition;
   const batchSize = Math.ceil(CELLS_PER_BATCH / columns.length);
   for (let offset = 0; offset < ids.length; offset += batchSize) {
     const batchIds = ids.slice(offset, offset + batchSize).map(({ id }) => id);
-    const rowsById = new Map((await definition.loadRows(batchIds)).map((row) => [row.id, row]));
+    const rows = await runTransaction(database, (transaction) =>
+      definition.loadRows(transaction, batchIds),
+    );
+    const rowsById = new Map(rows.map((row) => [row.id, row]));
     yield batchIds
       .flatMap((id) => rowsById.get(id) ?? [])
       .map((row) => ({
@@ -62,11 +71,12 @@ async function* readBatches<Row extends { id: string }>(
 }
 
 export function buildExportTable<Row extends { id: string }>(
+  database: Database,
   definition: TableDefinition<Row>,
 ): ExportTable {
   return {
     title: definition.title,
     columns: definition.columns.map(([key, header]) => ({ key, header })),
-    batches: readBatches(definition),
+    batches: readBatches(database, definition),
   };
 }

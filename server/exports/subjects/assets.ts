@@ -55,7 +55,7 @@ const COLUMNS: readonly ColumnDefinition<AssetRow>[] = [
 const replacements = alias(assets, 'replacements');
 
 export async function openAssetTable(database: Database, scope: ExportScope): Promise<ExportTable> {
-  return buildExportTable<AssetRow>({
+  return buildExportTable<AssetRow>(database, {
     title: 'Assets',
     columns: COLUMNS,
     ids: await database
@@ -64,8 +64,8 @@ export async function openAssetTable(database: Database, scope: ExportScope): Pr
       .innerJoin(sites, eq(sites.id, assets.siteId))
       .where(isInScope(assets, scope))
       .orderBy(sites.codeKey, assets.serialKey),
-    loadRows: (ids) =>
-      database
+    loadRows: (transaction, ids) =>
+      transaction
         .select({
           ...getRecordColumns(assets),
           site: SITE_SELECTION,

@@ -34,7 +34,7 @@ const COLUMNS: readonly ColumnDefinition<SelectedSite & Pick<Site, 'id' | 'geofe
 
 export async function openSiteTable(database: Database, scope: ExportScope): Promise<ExportTable> {
   const { id, geofenceRadiusM } = sites;
-  return buildExportTable({
+  return buildExportTable(database, {
     title: 'Sites',
     columns: COLUMNS,
     ids: await database
@@ -42,8 +42,8 @@ export async function openSiteTable(database: Database, scope: ExportScope): Pro
       .from(sites)
       .where(isInScope(sites, scope))
       .orderBy(sites.codeKey),
-    loadRows: (ids) =>
-      database
+    loadRows: (transaction, ids) =>
+      transaction
         .select({ id, geofenceRadiusM, ...SITE_SELECTION })
         .from(sites)
         .where(isAnyOf(id, ids)),

@@ -3,7 +3,7 @@ import { getPlannedPoint, toPoint } from '@/domain/geo/point';
 import type { Job } from '@/domain/records/job';
 import type { SurveyResponse } from '@/domain/records/survey-response';
 import type { Candidate } from '@/domain/records/candidate';
-import type { Database } from '@/server/database/connection';
+import type { Database, Transaction } from '@/server/database/connection';
 import { getRecordColumns } from '@/server/database/record-tables';
 import { formTemplates, jobs, surveyResponses } from '@/server/database/schema/jobs';
 import { users } from '@/server/database/schema/orgs';
@@ -73,9 +73,9 @@ async function loadMaxRepeatCounts(
   return Object.fromEntries(rows.map(({ key, count }) => [key, count]));
 }
 
-function loadSurveys(database: Database, ids: readonly string[]): Promise<JoinedSurvey[]> {
+function loadSurveys(transaction: Transaction, ids: readonly string[]): Promise<JoinedSurvey[]> {
   const { label, surveyedLat, surveyedLng } = candidates;
-  return database
+  return transaction
     .select({
       ...getRecordColumns(surveyResponses),
       site: SITE_SELECTION,
@@ -121,11 +121,12 @@ export async function openSurveyTable(
     return { ...survey, answers: readAnswers(template, survey) };
   }
 
-  return buildExportTable<ReturnType<typeof attachAnswers>>({
+  return buildExportTable<ReturnType<typeof attachAnswers>>(database, {
     title: 'Surveys',
     columns: [...COLUMNS, ...listAnswerColumns(templates, repeatCounts, COLUMNS)],
     ids,
-    loadRows: async (batchIds) => (await loadSurveys(database, batchIds)).map(attachAnswers),
+    loadRows: async (transaction, batchIds) =>
+      (await loadSurveys(transaction, batchIds)).map(attachAnswers),
     getTitle: ({ site, candidate }) => `${site.code} ${candidate.label}`,
     getPoint: (survey) => toPoint(survey.lat, survey.lng) ?? getPlannedPoint(survey.site),
   });

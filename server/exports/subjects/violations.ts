@@ -47,7 +47,7 @@ export async function openViolationTable(
   database: Database,
   scope: ExportScope,
 ): Promise<ExportTable> {
-  return buildExportTable<ViolationRow>({
+  return buildExportTable<ViolationRow>(database, {
     title: 'Violations',
     columns: COLUMNS,
     ids: await database
@@ -56,8 +56,8 @@ export async function openViolationTable(
       .innerJoin(sites, eq(sites.id, violations.siteId))
       .where(and(isInScope(violations, scope), isNull(violations.voidReason)))
       .orderBy(sites.codeKey, violations.createdAt),
-    loadRows: (ids) =>
-      database
+    loadRows: (transaction, ids) =>
+      transaction
         .select({
           ...getRecordColumns(violations),
           site: SITE_SELECTION,
