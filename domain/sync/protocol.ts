@@ -25,17 +25,15 @@ export const pushItemSchema = z.object({
 });
 export type PushItem = z.infer<typeof pushItemSchema>;
 
-const REJECTION_REASONS = [
-  'invalid',
-  'forbidden',
-  'not_found',
-  'read_only',
-  'bad_transition',
-  'limit',
-  'duplicate_serial',
-  'group_failed',
-] as const;
-export type RejectionReason = (typeof REJECTION_REASONS)[number];
+export type RejectionReason =
+  | 'invalid'
+  | 'forbidden'
+  | 'not_found'
+  | 'read_only'
+  | 'bad_transition'
+  | 'limit'
+  | 'duplicate_serial'
+  | 'group_failed';
 
 export type PushResult = {
   readonly id?: string;
