@@ -90,9 +90,12 @@ test.describe('a refused change', () => {
   });
 
   test('is corrected and resent', async ({ org }) => {
+    // Online, the accepted correction would clear the entry by itself.
+    await setDevice(page, { isOffline: true });
     await editSite(page, siteId, /code$/i, 'DEN-3');
     await page.goto('/queue');
     await getButton(page, 'Resend').click();
+    await setDevice(page, { isOffline: false });
     await expect(getText(page, 'Everything is sent')).toBeVisible();
     expect(await org.admin.pullRecord('site', siteId)).toMatchObject({ code: 'DEN-3' });
   });
