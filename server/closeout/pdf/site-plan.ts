@@ -154,13 +154,23 @@ function drawScaleBar(pdf: Pdf, y: number, pointsPerMetre: number, units: UnitSy
 }
 
 /** Without a surveyed point, the plan shows the whole geofence and where the job was submitted. */
-export function drawSitePlan(pdf: Pdf, { org, site, job, candidates }: Closeout, top: number): void {
+export function drawSitePlan(
+  pdf: Pdf,
+  { org, site, job, candidates }: Closeout,
+  top: number,
+): void {
   const origin = getPlannedPoint(site);
   const radiusM = getGeofenceRadiusM(site, org);
   const isSurveyed = candidates.some(({ surveyedLat }) => surveyedLat !== null);
   const submittedPoint = isSurveyed ? null : toPoint(job.lat, job.lng);
-  const geofenceCorners = [-radiusM, radiusM].map((offsetM) => offsetPoint(origin, offsetM, offsetM));
-  const points = [submittedPoint ?? origin, ...candidates.flatMap(listCandidatePoints), ...(isSurveyed ? [] : geofenceCorners)];
+  const geofenceCorners = [-radiusM, radiusM].map((offsetM) =>
+    offsetPoint(origin, offsetM, offsetM),
+  );
+  const points = [
+    submittedPoint ?? origin,
+    ...candidates.flatMap(listCandidatePoints),
+    ...(isSurveyed ? [] : geofenceCorners),
+  ];
   const projection = createProjection(origin, points, top);
 
   pdf.save().roundedRect(PAGE.margin, top, CONTENT_WIDTH, PLAN_HEIGHT, 8).clip();

@@ -29,7 +29,10 @@ function prepareParagraph(
   // Inter's contextual alternates would print 3x9 as 3×9. PDFKit passes `features` to fontkit,
   // which takes an object to turn one off, but PDFKit's types allow only a list.
   const features = { calt: false } as unknown as PDFKit.Mixins.OpenTypeFeatures[];
-  return [printableText, { width, height, align, features, lineGap: LINE_GAP, ellipsis: Boolean(height) }];
+  return [
+    printableText,
+    { width, height, align, features, lineGap: LINE_GAP, ellipsis: Boolean(height) },
+  ];
 }
 
 export function measureParagraphs(

@@ -91,7 +91,9 @@ export function NativeMapView({
           strokeWidth={STROKE_WIDTH}
         />
       ))}
-      {markers.map((marker) => <NativeMarker key={marker.key} marker={marker} />)}
+      {markers.map((marker) => (
+        <NativeMarker key={marker.key} marker={marker} />
+      ))}
     </MapView>
   );
 }
