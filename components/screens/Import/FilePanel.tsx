@@ -1,24 +1,25 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button/Button';
 import { ButtonRow } from '@/components/Button/ButtonRow';
 import { Card } from '@/components/Card/Card';
 import { ChoiceField } from '@/components/Input/ChoiceField';
-import { Sheet } from '@/components/Overlay/Sheet';
-import { ColumnChooser } from '@/components/screens/Import/ColumnChooser';
 import { FileProblems } from '@/components/screens/Import/FileProblems';
 import { ImportNotice } from '@/components/screens/Import/ImportNotice';
 import type { ImportResult, SiteImport } from '@/hooks/office/useSiteImport';
 
-type FilePanelProps = { readonly result: ImportResult; readonly siteImport: SiteImport };
+type FilePanelProps = {
+  readonly result: ImportResult;
+  readonly siteImport: SiteImport;
+  readonly onChooseColumns: () => void;
+};
 
 /** How the file is read. */
-export function FilePanel({ result, siteImport }: FilePanelProps): ReactElement {
+export function FilePanel({ result, siteImport, onChooseColumns }: FilePanelProps): ReactElement {
   const { request, response } = result;
-  const { sites, sheetNames, columns, mapping } = response;
+  const { sites, sheetNames, columns } = response;
   const { previewFile, pickFile } = siteImport;
   const { t } = useTranslation('office');
-  const [isChooserOpen, setIsChooserOpen] = useState(false);
 
   return (
     <>
@@ -40,7 +41,7 @@ export function FilePanel({ result, siteImport }: FilePanelProps): ReactElement 
             variant="secondary"
             icon="grid-outline"
             label={t('import.columns.title')}
-            onPress={() => setIsChooserOpen(true)}
+            onPress={onChooseColumns}
           />
         )}
         {sites.length > 0 && (
@@ -52,19 +53,6 @@ export function FilePanel({ result, siteImport }: FilePanelProps): ReactElement 
           />
         )}
       </ButtonRow>
-      {isChooserOpen && (
-        <Sheet
-          isFullHeight
-          title={t('import.columns.title')}
-          onClose={() => setIsChooserOpen(false)}
-        >
-          <ColumnChooser
-            columns={columns}
-            initialMapping={mapping}
-            onApply={(choice) => previewFile({ ...request, columns: choice })}
-          />
-        </Sheet>
-      )}
     </>
   );
 }

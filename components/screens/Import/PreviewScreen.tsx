@@ -6,6 +6,8 @@ import { SidePanelLayout } from '@/components/Layout/SidePanelLayout';
 import { ListControls } from '@/components/List/ListControls';
 import { RowList } from '@/components/List/RowList';
 import { PointsMap } from '@/components/Map/PointsMap';
+import { Sheet } from '@/components/Overlay/Sheet';
+import { ColumnChooser } from '@/components/screens/Import/ColumnChooser';
 import { FilePanel } from '@/components/screens/Import/FilePanel';
 import { GroupCards, type PreviewGroup } from '@/components/screens/Import/GroupCards';
 import { PreviewFooter } from '@/components/screens/Import/PreviewFooter';
@@ -43,6 +45,9 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
     () => response.sites.map((site) => ({ ...getPlannedPoint(site), name: site.name })),
     [response],
   );
+  // Held here because a rotation moves the file panel, which remounts it.
+  const [isChooserOpen, setIsChooserOpen] = useState(false);
+  const filePanel = <FilePanel {...props} onChooseColumns={() => setIsChooserOpen(true)} />;
   const map = points.length > 0 && <PointsMap points={points} />;
   // On a small phone, a map above the problems would push them out of view.
   const listMapSlot = group === 'problems' ? 'footer' : 'header';
@@ -59,7 +64,7 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
         panel={
           hasSidePanel && (
             <>
-              <FilePanel {...props} />
+              {filePanel}
               {map}
             </>
           )
@@ -73,7 +78,7 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
           }
           ListHeaderComponent={
             <ListControls>
-              {!hasSidePanel && <FilePanel {...props} />}
+              {!hasSidePanel && filePanel}
               {hasRows && (
                 <GroupCards rowsByGroup={rowsByGroup} value={group} onChange={setGroup} />
               )}
@@ -83,6 +88,19 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
           ListFooterComponent={<View style={styles.footer}>{mapSlot === 'footer' && map}</View>}
         />
       </SidePanelLayout>
+      {isChooserOpen && (
+        <Sheet
+          isFullHeight
+          title={t('import.columns.title')}
+          onClose={() => setIsChooserOpen(false)}
+        >
+          <ColumnChooser
+            columns={response.columns}
+            initialMapping={response.mapping}
+            onApply={(choice) => props.siteImport.previewFile({ ...request, columns: choice })}
+          />
+        </Sheet>
+      )}
     </Screen>
   );
 }
