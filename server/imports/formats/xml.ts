@@ -97,7 +97,7 @@ export async function* readXmlElements(
   parser.close();
 }
 
-/** V8 keeps a whole chunk of the file alive for as long as any substring of it. A copy frees it. */
+/** V8 keeps a whole chunk of the file alive while a substring of it is. A copy frees it. */
 export function copyText(element: XmlElement | undefined): string {
   return element ? Buffer.from(element.text).toString() : '';
 }
