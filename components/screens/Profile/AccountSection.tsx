@@ -8,7 +8,6 @@ import { ValueRow } from '@/components/Card/ValueRow';
 import { useAuth } from '@/hooks/useAuth';
 import { useDevice } from '@/hooks/useDevice';
 import { useSession } from '@/hooks/useSession';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { confirmAction } from '@/store/dialog-store';
 
 export function AccountSection(): ReactElement {
@@ -16,10 +15,13 @@ export function AccountSection(): ReactElement {
   const router = useRouter();
   const { system } = useDevice();
   const { signOut } = useAuth();
-  const { user } = useSession();
-  const unsyncedCount = useSyncStatus((status) => status.pendingCount + status.attentionCount);
+  const { user, sync } = useSession();
 
   async function confirmSignOut(): Promise<void> {
+    // The published counts trail a save briefly.
+    await sync.refreshCounts();
+    const { pendingCount, attentionCount } = sync.status.getState();
+    const unsyncedCount = pendingCount + attentionCount;
     const isConfirmed = await confirmAction({
       title: t('signOut.title', { count: unsyncedCount }),
       message: t(unsyncedCount > 0 ? 'signOut.unsyncedMessage' : 'signOut.syncedMessage'),
