@@ -4,7 +4,7 @@ import type { SyncEngine } from '@/services/sync/engine/sync-engine';
 import type { LocalStore } from '@/services/sync/local-store';
 
 const SAVE_DELAY_MS = 1000;
-/** A burst of saves shares one count of the queue. */
+/** A burst of outbox changes shares one count of the queue. */
 const COUNT_DELAY_MS = 150;
 const POLL_INTERVAL_MS = 60_000;
 
@@ -47,6 +47,8 @@ export function startSyncTriggers(
         }, COUNT_DELAY_MS);
       }
       if (topics.has('queuedItem')) {
+        // Without delay, so that the badge does not report new work as synced.
+        void sync.refreshCounts();
         saveTimer ??= setTimeout(() => {
           saveTimer = undefined;
           syncIfOnline();
