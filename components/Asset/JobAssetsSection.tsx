@@ -8,9 +8,9 @@ import { ValueRow } from '@/components/Card/ValueRow';
 import { StatusPill } from '@/components/Status/StatusPill';
 import { JOB_ASSET_ACTION_APPEARANCES } from '@/constants/asset-appearances';
 import { AUDIT_RESULTS, getAuditResult, type AssetWork } from '@/domain/assets/job-work';
+import { groupBy } from '@/domain/group-by';
 import type { Job } from '@/domain/records/job';
 import { useAssetWork } from '@/hooks/assets/useAssetWork';
-import { groupBy } from '@/utils/group-by';
 
 type WorkListProps = { readonly works: readonly AssetWork[] };
 

@@ -1,3 +1,4 @@
+import { groupBy } from '@/domain/group-by';
 import type {
   FieldCondition,
   FormField,
@@ -31,40 +32,50 @@ export function getInstanceCount(section: FormSection | null, state: FormState):
   return section?.repeatLabel ? (state.repeatCounts[section.key] ?? 1) : 1;
 }
 
+/** By field key, so that a condition in a repeating section reads its own instance. */
+type VisibleAnswers = Map<string, Answer | undefined>;
+
+function isMet(condition: FieldCondition, visibleAnswers: VisibleAnswers): boolean {
+  return condition.anyOf.some((expected) => expected === visibleAnswers.get(condition.key));
+}
+
+/** Also adds the answers of `fields` to `visibleAnswers`. */
+function listQuestions(
+  fields: readonly FormField[],
+  instanceIndex: number,
+  state: FormState,
+  visibleAnswers: VisibleAnswers,
+): Question[] {
+  const questions: Question[] = [];
+  for (const field of fields) {
+    const { key, showWhen, required, requiredWhen } = field;
+    const answerKey = getAnswerKey(key, instanceIndex);
+    const isVisible = !showWhen || isMet(showWhen, visibleAnswers);
+    visibleAnswers.set(key, isVisible ? state.values[answerKey] : undefined);
+    if (isVisible) {
+      const isRequired = required || (!!requiredWhen && isMet(requiredWhen, visibleAnswers));
+      questions.push({ field, answerKey, isRequired });
+    }
+  }
+  return questions;
+}
+
 /**
  * The sections and questions that the answers so far make visible, in order.
  * A hidden question keeps its stored answer, but satisfies no condition.
  */
 export function listSectionInstances(form: FormDefinition, state: FormState): SectionInstance[] {
-  // By field key, so that a condition in a repeating section reads its own instance.
-  const visibleAnswers = new Map<string, Answer | undefined>();
-
-  function isMet(condition: FieldCondition): boolean {
-    return condition.anyOf.some((expected) => expected === visibleAnswers.get(condition.key));
-  }
-
-  function listQuestions(fields: readonly FormField[], instanceIndex: number): Question[] {
-    const questions: Question[] = [];
-    for (const field of fields) {
-      const answerKey = getAnswerKey(field.key, instanceIndex);
-      const isVisible = !field.showWhen || isMet(field.showWhen);
-      visibleAnswers.set(field.key, isVisible ? state.values[answerKey] : undefined);
-      if (isVisible) {
-        const isRequired = field.required || (!!field.requiredWhen && isMet(field.requiredWhen));
-        questions.push({ field, answerKey, isRequired });
-      }
-    }
-    return questions;
-  }
-
+  const visibleAnswers: VisibleAnswers = new Map();
+  const fieldsBySection = groupBy(form.fields, ({ section }) => section);
   const instances: SectionInstance[] = [];
   for (const section of [null, ...form.sections]) {
-    if (section?.showWhen && !isMet(section.showWhen)) {
+    if (section?.showWhen && !isMet(section.showWhen, visibleAnswers)) {
       continue;
     }
-    const fields = form.fields.filter((field) => field.section === section?.key);
+    const fields = fieldsBySection.get(section?.key) ?? [];
     for (let index = 0; index < getInstanceCount(section, state); index += 1) {
-      instances.push({ section, instanceIndex: index, questions: listQuestions(fields, index) });
+      const questions = listQuestions(fields, index, state, visibleAnswers);
+      instances.push({ section, instanceIndex: index, questions });
     }
   }
   return instances.filter((instance) => instance.questions.length > 0);

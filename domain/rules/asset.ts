@@ -16,8 +16,8 @@ function isRecommission({ current, item }: WriteRequest<'asset'>): boolean {
   return current?.status === 'decommissioned' && item.payload.status === 'active';
 }
 
-async function assertUniqueSerial({ records }: RuleContext, asset: Asset): Promise<void> {
-  const assets = await records.listRecords('asset', 'serialKey', asset.serialKey);
+function assertUniqueSerial({ records }: RuleContext, asset: Asset): void {
+  const assets = records.getRecords('asset', 'serialKey', asset.serialKey);
   const existing = assets.find(({ id }) => id !== asset.id);
   if (existing) {
     throw new RuleError(
@@ -49,12 +49,8 @@ function applyStatus(current: Asset | null, next: Asset): Asset {
 }
 
 /** Links the replacement back to `replaced`, and copies the location if it has none. */
-async function linkReplacement(
-  context: RuleContext,
-  replaced: Asset,
-  replacementId: string,
-): Promise<void> {
-  const replacement = await requireRecord(context, 'asset', replacementId, 'replacedById');
+function linkReplacement(context: RuleContext, replaced: Asset, replacementId: string): void {
+  const replacement = requireRecord(context, 'asset', replacementId, 'replacedById');
   assertValid(replacement.status === 'active' && replacement.siteId === replaced.siteId, {
     code: 'invalid_replacement',
     field: 'replacedById',
@@ -92,19 +88,19 @@ export const assetRule: Rule<'asset'> = {
     'lng',
   ],
   getDefaults: ({ actor }) => ({ createdBy: actor.id }),
-  async apply(request, next) {
+  apply(request, next) {
     const asset = {
       ...applyStatus(request.current, next),
       serialKey: toComparisonKey(next.serial),
     };
-    await requireRecord(request, 'site', asset.siteId, 'siteId');
+    requireRecord(request, 'site', asset.siteId, 'siteId');
     assertCompletePosition(asset.lat, asset.lng, 'lat');
-    await assertUniqueSerial(request, asset);
+    assertUniqueSerial(request, asset);
     return asset;
   },
-  async finishGroup(request, asset) {
+  finishGroup(request, asset) {
     if (asset.replacedById !== null && asset.replacedById !== request.current?.replacedById) {
-      await linkReplacement(request, asset, asset.replacedById);
+      linkReplacement(request, asset, asset.replacedById);
     }
   },
   listLookups: (fields) => [

@@ -3,6 +3,7 @@ import { assertCompletePosition } from '@/domain/rules/position';
 import { buildIdLookup, requireRecord } from '@/domain/rules/references';
 import type { Rule, WriteRequest } from '@/domain/rules/rule';
 import { RuleError, assertValid } from '@/domain/rules/rule-error';
+import type { Payload } from '@/domain/sync/protocol';
 import type { UnitOfWork } from '@/domain/sync/unit-of-work';
 import { changesAnyField } from '@/domain/sync/write';
 
@@ -13,14 +14,14 @@ export function listFreeLabels(candidates: readonly Candidate[]): string[] {
   );
 }
 
-async function listSiblings(candidate: Candidate, records: UnitOfWork): Promise<Candidate[]> {
-  const candidates = await records.listRecords('candidate', 'siteId', candidate.siteId);
+function listSiblings(candidate: Candidate, records: UnitOfWork): Candidate[] {
+  const candidates = records.getRecords('candidate', 'siteId', candidate.siteId);
   return candidates.filter(({ id }) => id !== candidate.id);
 }
 
 /** Stores `candidate` as an alternate, under its own letter if that is free. */
-async function putAlternate(candidate: Candidate, records: UnitOfWork): Promise<void> {
-  const freeLabels = listFreeLabels(await listSiblings(candidate, records));
+function putAlternate(candidate: Candidate, records: UnitOfWork): void {
+  const freeLabels = listFreeLabels(listSiblings(candidate, records));
   const requestedLabel = candidate.label.toUpperCase().replace(/^ALTERNATE /, '');
   const label = freeLabels.includes(requestedLabel) ? requestedLabel : freeLabels[0];
   if (label === undefined) {
@@ -33,35 +34,34 @@ async function putAlternate(candidate: Candidate, records: UnitOfWork): Promise<
   }
 }
 
-async function finishPrimary(
-  request: WriteRequest<'candidate'>,
-  primary: Candidate,
-): Promise<void> {
+function finishPrimary(request: WriteRequest<'candidate'>, primary: Candidate): void {
   const { current, item, records } = request;
-  const otherPrimaries = (await listSiblings(primary, records)).filter(
-    ({ kind }) => kind === 'primary',
-  );
+  const otherPrimaries = listSiblings(primary, records).filter(({ kind }) => kind === 'primary');
   for (const otherPrimary of otherPrimaries) {
     // A promotion made offline demotes the primary that its phone knew, which may be outdated.
     const isPromotion = Boolean(item.groupId) && current?.kind === 'alternate';
     assertValid(isPromotion, { code: 'one_primary', field: 'kind' });
-    await putAlternate(otherPrimary, records);
+    putAlternate(otherPrimary, records);
   }
   if (ALTERNATE_LABELS.includes(primary.label)) {
     records.putRecord('candidate', { ...primary, label: PRIMARY_LABEL });
   }
 }
 
-async function finishAlternate(
+function finishAlternate(
   { current, records }: WriteRequest<'candidate'>,
   alternate: Candidate,
-): Promise<void> {
+): void {
   if (current?.kind === 'primary') {
-    const siblings = await listSiblings(alternate, records);
+    const siblings = listSiblings(alternate, records);
     const hasPrimary = siblings.some(({ kind }) => kind === 'primary');
     assertValid(hasPrimary, { code: 'one_primary', field: 'kind' });
   }
-  await putAlternate(alternate, records);
+  putAlternate(alternate, records);
+}
+
+function affectsSiblings(current: Candidate | null, next: Payload): boolean {
+  return !current || current.kind !== next.kind || current.label !== next.label;
 }
 
 export const candidateRule: Rule<'candidate'> = {
@@ -78,11 +78,13 @@ export const candidateRule: Rule<'candidate'> = {
     'gpsMocked',
     'surveyedAt',
   ],
-  async apply(request, next) {
-    await requireRecord(request, 'site', next.siteId, 'siteId');
+  apply(request, next) {
+    const { current, item } = request;
+    if (!current) {
+      requireRecord(request, 'site', next.siteId, 'siteId');
+    }
     assertCompletePosition(next.surveyedLat, next.surveyedLng, 'surveyedLat');
     // A capture that is sent as a whole record may predate a promotion, which it must not undo.
-    const { current, item } = request;
     const isLoneCapture =
       current !== null &&
       !item.groupId &&
@@ -91,12 +93,17 @@ export const candidateRule: Rule<'candidate'> = {
       ? { ...next, kind: current.kind, label: current.label }
       : next;
   },
-  finishGroup: (request, candidate) =>
-    candidate.kind === 'primary'
-      ? finishPrimary(request, candidate)
-      : finishAlternate(request, candidate),
-  listLookups: (fields) => [
-    ...buildIdLookup('site', 'id', fields.siteId),
-    ...buildIdLookup('candidate', 'siteId', fields.siteId),
-  ],
+  finishGroup(request, candidate) {
+    if (affectsSiblings(request.current, candidate)) {
+      const finishCandidate = candidate.kind === 'primary' ? finishPrimary : finishAlternate;
+      finishCandidate(request, candidate);
+    }
+  },
+  listLookups: (fields, records) =>
+    affectsSiblings(records.peekRecord('candidate', String(fields.id)), fields)
+      ? [
+          ...buildIdLookup('site', 'id', fields.siteId),
+          ...buildIdLookup('candidate', 'siteId', fields.siteId),
+        ]
+      : [],
 };

@@ -7,9 +7,9 @@ export const formTemplateRule: Rule<'formTemplate'> = {
   isAllowed: ({ actor }) => actor.role === 'admin',
   immutableFields: ['type', 'version', 'sections', 'fields', 'translations'],
   mutableFields: [],
-  async apply({ records }, next) {
+  apply({ records }, next) {
     assertNoProblems(validateForm(next));
-    const templates = await records.listRecords('formTemplate', 'type', next.type);
+    const templates = records.getRecords('formTemplate', 'type', next.type);
     assertValid(
       templates.every(({ id, version }) => id === next.id || version !== next.version),
       { code: 'duplicate_template_version', field: 'version', params: { version: next.version } },

@@ -3,7 +3,7 @@ import type { HistoryEntry } from '@/domain/records/history';
 import { createBaseFields } from '@/domain/rules/new-record';
 import type { Rule, RuleContext } from '@/domain/rules/rule';
 import type { Payload, PushItem } from '@/domain/sync/protocol';
-import { pickChangedFields } from '@/domain/sync/write';
+import { listChangedFields, pickFields } from '@/domain/sync/write';
 
 /** Bookkeeping fields, and fields with a narrower audience than their record's history. */
 const UNRECORDED_FIELDS = new Set(['updatedAt', 'codeKey', 'serialKey', 'pushToken', 'read']);
@@ -21,21 +21,17 @@ export function recordHistory(
   current: EntityRecord,
   next: Payload,
 ): void {
-  const fields = Object.keys(pickChangedFields(current, next)).filter(
-    (field) => !UNRECORDED_FIELDS.has(field),
-  );
+  const fields = listChangedFields(current, next).filter((field) => !UNRECORDED_FIELDS.has(field));
   if (fields.length === 0) {
     return;
   }
-  const pickFields = (record: Payload): Payload =>
-    Object.fromEntries(fields.map((field) => [field, record[field]]));
   context.records.putRecord('history', {
     entity: item.entity,
     entityId: item.entityId,
     action,
     actorId: context.actor.id,
-    previousValues: pickFields(current),
-    values: pickFields(next),
+    previousValues: pickFields(current, fields),
+    values: pickFields(next, fields),
     ...createBaseFields(context, item.updatedAt),
     updatedAt: context.now,
   });

@@ -6,9 +6,9 @@ export const jobAssetRule: Rule<'jobAsset'> = {
   immutableFields: ['jobId', 'assetId'],
   mutableFields: ['action'],
   getDefaults: ({ actor }) => ({ createdBy: actor.id }),
-  async apply(request, next) {
-    await requireRecord(request, 'job', next.jobId, 'jobId');
-    await requireRecord(request, 'asset', next.assetId, 'assetId');
+  apply(request, next) {
+    requireRecord(request, 'job', next.jobId, 'jobId');
+    requireRecord(request, 'asset', next.assetId, 'assetId');
     return next;
   },
   listLookups: (fields) => [

@@ -42,22 +42,24 @@ function isOrWasAssignee({ actor, current }: WriteRequest<'job'>): boolean {
   return current !== null && [current.assigneeId, ...current.formerAssigneeIds].includes(actor.id);
 }
 
-async function hasWifiDevice({ records }: RuleContext, siteId: string): Promise<boolean> {
-  const devices = (await records.listRecords('asset', 'siteId', siteId)).filter(
-    ({ type, status }) => status === 'active' && (type === 'cpe' || type === 'access_point'),
-  );
-  await records.prefetch(devices.flatMap(({ id }) => buildIdLookup('wifiDetail', 'id', id)));
+function hasWifiDevice({ records }: RuleContext, siteId: string): boolean {
+  const devices = records
+    .getRecords('asset', 'siteId', siteId)
+    .filter(
+      ({ type, status }) => status === 'active' && (type === 'cpe' || type === 'access_point'),
+    );
+  records.assertLoaded(devices.flatMap(({ id }) => buildIdLookup('wifiDetail', 'id', id)));
   return devices.some(({ id }) => records.peekRecord('wifiDetail', id) !== null);
 }
 
-async function assertWorkIsComplete(context: RuleContext, job: Job): Promise<void> {
+function assertWorkIsComplete(context: RuleContext, job: Job): void {
   if (isSurveyJobType(job.type)) {
-    const surveys = await context.records.listRecords('surveyResponse', 'jobId', job.id);
+    const surveys = context.records.getRecords('surveyResponse', 'jobId', job.id);
     const hasSubmittedSurvey = surveys.some(({ status }) => status === 'submitted');
     assertValid(hasSubmittedSurvey, { code: 'survey_required' });
   }
   if (job.type === 'wifi_install') {
-    assertValid(await hasWifiDevice(context, job.siteId), { code: 'wifi_device_required' });
+    assertValid(hasWifiDevice(context, job.siteId), { code: 'wifi_device_required' });
   }
 }
 
@@ -67,7 +69,7 @@ const startRule: Rule<'job'> = {
   mutableFields: ['status'],
   ignoresUpdatedAt: true,
   // The next Submit must carry its own position. History keeps the values cleared here.
-  apply: async (_, next) => ({ ...next, ...submissionSchema.parse({}), failedVisitReason: null }),
+  apply: (_, next) => ({ ...next, ...submissionSchema.parse({}), failedVisitReason: null }),
 };
 
 const submitRule: Rule<'job'> = {
@@ -75,14 +77,14 @@ const submitRule: Rule<'job'> = {
   checkState: checkCrewTransition,
   mutableFields: ['status', 'failedVisitReason', ...SUBMISSION_INPUT_FIELDS],
   ignoresUpdatedAt: true,
-  async apply(request, next) {
+  apply(request, next) {
     const failedVisitReason = next.failedVisitReason?.trim() || null;
     if (failedVisitReason === null) {
-      await assertWorkIsComplete(request, next);
+      assertWorkIsComplete(request, next);
     }
     return {
       ...next,
-      ...(await evaluateSubmission(request, next, next)),
+      ...evaluateSubmission(request, next, next),
       failedVisitReason,
       submittedAt: request.item.updatedAt,
       submittedBy: request.actor.id,
@@ -100,7 +102,7 @@ const reviewRule: Rule<'job'> = {
   checkState: checkTransition,
   mutableFields: ['status', 'reviewNote'],
   ignoresUpdatedAt: true,
-  async apply(request, next) {
+  apply(request, next) {
     const { actor, item } = request;
     // The note of an earlier review does not carry over to this one.
     const reviewNote = item.payload.reviewNote && next.reviewNote?.trim() ? next.reviewNote : null;

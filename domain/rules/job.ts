@@ -11,9 +11,9 @@ import { changesAnyField } from '@/domain/sync/write';
 const DETAIL_FIELDS = ['siteId', 'type', 'assigneeId', 'dueDate', 'notes'] as const;
 const REVIEW_STATUSES = ['approved', 'returned', 'cancelled'] as const;
 
-async function assignJob(request: WriteRequest<'job'>, next: Job): Promise<Job> {
+function assignJob(request: WriteRequest<'job'>, next: Job): Job {
   const { current } = request;
-  const assignee = await requireRecord(request, 'user', next.assigneeId, 'assigneeId');
+  const assignee = requireRecord(request, 'user', next.assigneeId, 'assigneeId');
   assertValid(assignee.authorized, { code: 'assignee_not_authorized', field: 'assigneeId' });
   notifyUsers(request, [assignee.id], { kind: 'assignment', refId: next.id });
   const earlierIds = current ? [...current.formerAssigneeIds, current.assigneeId] : [];
@@ -26,7 +26,7 @@ const detailsRule: Rule<'job'> = {
   immutableFields: ['siteId', 'type'],
   mutableFields: ['assigneeId', 'dueDate', 'notes'],
   getDefaults: ({ actor }) => ({ createdBy: actor.id }),
-  async apply(request, next) {
+  apply(request, next) {
     const { current, item } = request;
     const requestedStatus = item.payload.status ?? next.status;
     if (!current && requestedStatus !== 'assigned') {
@@ -37,7 +37,7 @@ const detailsRule: Rule<'job'> = {
       (status) => status === requestedStatus && canMoveJob(next.status, status),
     );
     assertValid(!isReview, { code: 'move_with_edit', field: 'status' });
-    await requireRecord(request, 'site', next.siteId, 'siteId');
+    requireRecord(request, 'site', next.siteId, 'siteId');
     return next.assigneeId === current?.assigneeId ? next : assignJob(request, next);
   },
   listLookups: (fields) => [

@@ -5,9 +5,9 @@ import { RuleError, assertValid } from '@/domain/rules/rule-error';
 import { clampInstant } from '@/domain/sync/clamp-instant';
 
 /** The site's assignees, its jobs' creators and those who wrote in its thread. */
-async function listThreadMemberIds({ records }: RuleContext, siteId: string): Promise<string[]> {
-  const jobs = await records.listRecords('job', 'siteId', siteId);
-  const messages = await records.listRecords('message', 'siteId', siteId);
+function listThreadMemberIds({ records }: RuleContext, siteId: string): string[] {
+  const jobs = records.getRecords('job', 'siteId', siteId);
+  const messages = records.getRecords('message', 'siteId', siteId);
   return [
     ...jobs.flatMap(({ assigneeId, createdBy }) => [assigneeId, createdBy]),
     ...messages.map(({ authorId }) => authorId),
@@ -22,13 +22,13 @@ export const messageRule: Rule<'message'> = {
   immutableFields: ['siteId', 'text', 'photoId', 'sentAt'],
   mutableFields: [],
   getDefaults: ({ actor, item }) => ({ authorId: actor.id, sentAt: item.updatedAt }),
-  async apply(request, next) {
-    await requireRecord(request, 'site', next.siteId, 'siteId');
+  apply(request, next) {
+    requireRecord(request, 'site', next.siteId, 'siteId');
     assertValid(next.text.trim() !== '' || next.photoId !== null, {
       code: 'empty_message',
       field: 'text',
     });
-    notifyUsers(request, await listThreadMemberIds(request, next.siteId), {
+    notifyUsers(request, listThreadMemberIds(request, next.siteId), {
       kind: 'message',
       refId: next.siteId,
       text: next.text,

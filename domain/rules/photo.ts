@@ -14,13 +14,10 @@ import { clampInstant } from '@/domain/sync/clamp-instant';
 import { getPhotoParentEntity } from '@/domain/sync/photo-parent';
 
 /** The `remoteUrl` of a new photo. It may share a file only with a photo that the actor can read. */
-async function getInitialRemoteUrl(
-  { actor, records }: RuleContext,
-  photo: Photo,
-): Promise<string | null> {
-  const photosOfFile = await records.listRecords('photo', 'fileId', photo.fileId);
+function getInitialRemoteUrl({ actor, records }: RuleContext, photo: Photo): string | null {
+  const photosOfFile = records.getRecords('photo', 'fileId', photo.fileId);
   for (const original of photosOfFile) {
-    if (await canRead(actor, tagRecord('photo', original), records)) {
+    if (canRead(actor, tagRecord('photo', original), records)) {
       return original.remoteUrl === null ? null : getPhotoRemoteUrl(photo.id);
     }
   }
@@ -53,9 +50,9 @@ export const photoRule: Rule<'photo'> = {
     fileId: item.entityId,
     takenAt: item.updatedAt,
   }),
-  async apply(request, next) {
-    const parentEntity = await getPhotoParentEntity(next, request.records);
-    const parent = await requireRecord(request, parentEntity, next.parentId, 'parentId');
+  apply(request, next) {
+    const parentEntity = getPhotoParentEntity(next, request.records);
+    const parent = requireRecord(request, parentEntity, next.parentId, 'parentId');
     if ('authorId' in parent && parent.authorId !== request.actor.id) {
       throw new RuleError('forbidden', [{ code: 'forbidden', field: 'parentId' }]);
     }
@@ -63,13 +60,13 @@ export const photoRule: Rule<'photo'> = {
     return {
       ...next,
       takenAt: clampInstant(next.takenAt, request.now),
-      remoteUrl: request.current ? next.remoteUrl : await getInitialRemoteUrl(request, next),
+      remoteUrl: request.current ? next.remoteUrl : getInitialRemoteUrl(request, next),
     };
   },
-  async remove({ item, records }, current) {
+  remove({ item, records }, current) {
     const survey =
       current.parentType === 'survey'
-        ? await records.findRecord('surveyResponse', current.parentId)
+        ? records.getRecord('surveyResponse', current.parentId)
         : null;
     if (survey?.status !== 'draft') {
       throw new RuleError('forbidden', [{ code: 'not_deletable' }]);

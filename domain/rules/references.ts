@@ -7,17 +7,17 @@ import { canRead } from '@/domain/sync/audience';
 import type { Lookup, LookupField } from '@/domain/sync/record-source';
 
 /** The record that `field` refers to, which the actor must be able to read. */
-export async function requireRecord<Entity extends EntityName>(
+export function requireRecord<Entity extends EntityName>(
   { actor, records }: RuleContext,
   entity: Entity,
   id: string,
   field: string,
-): Promise<EntityRecord<Entity>> {
-  const record = await records.findRecord(entity, id);
+): EntityRecord<Entity> {
+  const record = records.getRecord(entity, id);
   if (!record) {
     throw new RuleError('not_found', [{ code: 'not_found', field }]);
   }
-  if (!(await canRead(actor, tagRecord(entity, record), records))) {
+  if (!canRead(actor, tagRecord(entity, record), records)) {
     throw new RuleError('forbidden', [{ code: 'forbidden', field }]);
   }
   return record;

@@ -23,7 +23,8 @@ type FieldName<Entity extends EntityName> = keyof EntityRecord<Entity> & string;
 
 /**
  * How one kind of write is judged. `applyItem` runs the steps in the order declared here.
- * A step refuses the write by throwing a `RuleError`.
+ * A step refuses the write by throwing a `RuleError`. Steps run within `UnitOfWork.runStep`, and so
+ * may run more than once.
  */
 export type Rule<Entity extends EntityName> = {
   isAllowed(request: WriteRequest<Entity>): boolean;
@@ -38,11 +39,11 @@ export type Rule<Entity extends EntityName> = {
   /** Exempts the write from last-write-wins, and leaves the record's `updatedAt` unchanged. */
   readonly ignoresUpdatedAt?: boolean;
   /** Validates the merged record against other records, and returns it with its derived fields. */
-  apply?(request: WriteRequest<Entity>, next: EntityRecord<Entity>): Promise<EntityRecord<Entity>>;
+  apply?(request: WriteRequest<Entity>, next: EntityRecord<Entity>): EntityRecord<Entity>;
   /** Runs once every item of the group is applied, for invariants that span the group. */
-  finishGroup?(request: WriteRequest<Entity>, record: EntityRecord<Entity>): Promise<void>;
+  finishGroup?(request: WriteRequest<Entity>, record: EntityRecord<Entity>): void;
   /** Handles `delete`. Without it the record cannot be deleted. */
-  remove?(request: WriteRequest<Entity>, current: EntityRecord<Entity>): Promise<void>;
+  remove?(request: WriteRequest<Entity>, current: EntityRecord<Entity>): void;
   /**
    * What the other steps will read for a record with these unvalidated `fields`, so that a batch
    * loads it in bulk. A missing lookup costs one query and changes no result.

@@ -8,12 +8,12 @@ import type { Rule, RuleContext } from '@/domain/rules/rule';
 import { assertValid } from '@/domain/rules/rule-error';
 
 /** A primary candidate that was planned at the site's own point moves with the site. */
-async function movePrimaryCandidate(
+function movePrimaryCandidate(
   { records }: RuleContext,
   current: Site,
   { plannedLat, plannedLng }: Site,
-): Promise<void> {
-  const candidates = await records.listRecords('candidate', 'siteId', current.id);
+): void {
+  const candidates = records.getRecords('candidate', 'siteId', current.id);
   const primary = candidates.find(({ kind }) => kind === 'primary');
   if (primary?.plannedLat === current.plannedLat && primary.plannedLng === current.plannedLng) {
     records.putRecord('candidate', { ...primary, plannedLat, plannedLng });
@@ -23,10 +23,10 @@ async function movePrimaryCandidate(
 export const siteRule: Rule<'site'> = {
   isAllowed: ({ actor }) => isOfficeRole(actor.role),
   mutableFields: ['code', 'name', 'plannedLat', 'plannedLng', 'geofenceRadiusM'],
-  async apply(request, next) {
+  apply(request, next) {
     const { current, records } = request;
     const codeKey = toComparisonKey(next.code);
-    const sitesWithCode = await records.listRecords('site', 'codeKey', codeKey);
+    const sitesWithCode = records.getRecords('site', 'codeKey', codeKey);
     assertValid(
       sitesWithCode.every(({ id }) => id === next.id),
       { code: 'duplicate_site_code', field: 'code', params: { code: next.code } },
@@ -35,7 +35,7 @@ export const siteRule: Rule<'site'> = {
       current &&
       (current.plannedLat !== next.plannedLat || current.plannedLng !== next.plannedLng)
     ) {
-      await movePrimaryCandidate(request, current, next);
+      movePrimaryCandidate(request, current, next);
     }
     return { ...next, codeKey };
   },
@@ -46,9 +46,9 @@ export const siteRule: Rule<'site'> = {
 };
 
 /** Gives a site that arrived without a primary candidate one at its planned point. */
-export async function ensurePrimaryCandidate(context: RuleContext, siteId: string): Promise<void> {
-  const site = await context.records.findRecord('site', siteId);
-  const candidates = await context.records.listRecords('candidate', 'siteId', siteId);
+export function ensurePrimaryCandidate(context: RuleContext, siteId: string): void {
+  const site = context.records.getRecord('site', siteId);
+  const candidates = context.records.getRecords('candidate', 'siteId', siteId);
   if (!site || candidates.some(({ kind }) => kind === 'primary')) {
     return;
   }

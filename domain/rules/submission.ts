@@ -14,12 +14,13 @@ import { assertValid } from '@/domain/rules/rule-error';
 import type { UnitOfWork } from '@/domain/sync/unit-of-work';
 
 /** `record` and each version that it has had since `job` was created, rebuilt from its history. */
-async function listVersions<Value extends Site | Org>(
+function listVersions<Value extends Site | Org>(
   record: Value,
   job: Job,
   records: UnitOfWork,
-): Promise<Value[]> {
-  const updates = (await records.listRecords('history', 'entityId', record.id))
+): Value[] {
+  const updates = records
+    .getRecords('history', 'entityId', record.id)
     .filter(({ entity, action }) => action === 'update' && (entity === 'site' || entity === 'org'))
     .filter(({ updatedAt }) => updatedAt >= job.createdAt)
     .sort((first, second) => second.createdAt.localeCompare(first.createdAt));
@@ -32,13 +33,13 @@ async function listVersions<Value extends Site | Org>(
   return versions;
 }
 
-async function isInsideEarlierGeofence(
+function isInsideEarlierGeofence(
   position: Point,
   { job, site, org }: { job: Job; site: Site; org: Org },
   records: UnitOfWork,
-): Promise<boolean> {
-  const siteVersions = await listVersions(site, job, records);
-  const orgVersions = await listVersions(org, job, records);
+): boolean {
+  const siteVersions = listVersions(site, job, records);
+  const orgVersions = listVersions(org, job, records);
   return siteVersions.some((siteVersion) =>
     orgVersions.some((orgVersion) => checkGeofence(position, siteVersion, orgVersion).isInside),
   );
@@ -48,20 +49,20 @@ async function isInsideEarlierGeofence(
  * Checks a submission against the site's geofence. Outside it a reason is required, unless the
  * position is inside a fence that the job had earlier: the crew's copy may predate the change.
  */
-export async function evaluateSubmission(
+export function evaluateSubmission(
   context: RuleContext,
   job: Job,
   submission: Submission,
-): Promise<Pick<Submission, 'insideGeofence' | 'distanceM' | 'flags'>> {
+): Pick<Submission, 'insideGeofence' | 'distanceM' | 'flags'> {
   const position = toPoint(submission.lat, submission.lng);
   assertValid(position !== null, { code: 'position_required', field: 'lat' });
-  const site = await requireRecord(context, 'site', job.siteId, 'siteId');
-  const org = await requireRecord(context, 'org', site.orgId, 'orgId');
+  const site = requireRecord(context, 'site', job.siteId, 'siteId');
+  const org = requireRecord(context, 'org', site.orgId, 'orgId');
   const { isInside, distanceM } = checkGeofence(position, site, org);
   if (isInside) {
     return { insideGeofence: true, distanceM, flags: [] };
   }
-  const hasSiteMoved = await isInsideEarlierGeofence(position, { job, site, org }, context.records);
+  const hasSiteMoved = isInsideEarlierGeofence(position, { job, site, org }, context.records);
   assertValid(hasSiteMoved || isValidOverrideReason(submission.overrideReason), {
     code: 'override_reason_required',
     field: 'overrideReason',

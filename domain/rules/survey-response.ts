@@ -23,11 +23,11 @@ export const surveyResponseRule: Rule<'surveyResponse'> = {
     ...SUBMISSION_INPUT_FIELDS,
   ],
   getDefaults: ({ actor }) => ({ authorId: actor.id }),
-  async apply(request, next) {
+  apply(request, next) {
     // The job's status is not checked: work for a cancelled or reassigned job is still accepted.
-    const job = await requireRecord(request, 'job', next.jobId, 'jobId');
-    const candidate = await requireRecord(request, 'candidate', next.candidateId, 'candidateId');
-    const template = await requireRecord(request, 'formTemplate', next.templateId, 'templateId');
+    const job = requireRecord(request, 'job', next.jobId, 'jobId');
+    const candidate = requireRecord(request, 'candidate', next.candidateId, 'candidateId');
+    const template = requireRecord(request, 'formTemplate', next.templateId, 'templateId');
     assertValid(candidate.siteId === job.siteId, { code: 'wrong_site', field: 'candidateId' });
     assertValid(template.type === job.type && template.version === next.templateVersion, {
       code: 'wrong_template',
@@ -40,7 +40,7 @@ export const surveyResponseRule: Rule<'surveyResponse'> = {
       return survey;
     }
     assertNoProblems(validateAnswers(template, survey));
-    const submission = await evaluateSubmission(request, job, survey);
+    const submission = evaluateSubmission(request, job, survey);
     const flags = [...submission.flags];
     if (survey.candidateKind === 'primary' && candidate.kind !== 'primary') {
       flags.push('primary_changed');
@@ -50,10 +50,10 @@ export const surveyResponseRule: Rule<'surveyResponse'> = {
     }
     return { ...survey, ...submission, flags, submittedAt: request.item.updatedAt };
   },
-  async remove({ item, records }, current) {
+  remove({ item, records }, current) {
     const deletedAt = item.updatedAt;
     records.putRecord('surveyResponse', { ...current, deletedAt, updatedAt: deletedAt });
-    for (const photo of await records.listRecords('photo', 'parentId', current.id)) {
+    for (const photo of records.getRecords('photo', 'parentId', current.id)) {
       if (photo.parentType === 'survey') {
         records.putRecord('photo', { ...photo, deletedAt });
       }

@@ -14,9 +14,9 @@ function isActiveAdmin(user: User): boolean {
 const accountRule: Rule<'user'> = {
   isAllowed: ({ actor, current }) => actor.role === 'admin' && current !== null,
   mutableFields: ADMIN_FIELDS,
-  async finishGroup({ current, records }, user) {
+  finishGroup({ current, records }, user) {
     if (current && isActiveAdmin(current) && !isActiveAdmin(user)) {
-      const admins = await records.listRecords('user', 'role', 'admin');
+      const admins = records.getRecords('user', 'role', 'admin');
       assertValid(admins.some(isActiveAdmin), { code: 'last_admin' });
     }
   },

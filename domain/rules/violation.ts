@@ -12,10 +12,10 @@ export const violationRule: Rule<'violation'> = {
   immutableFields: ['siteId'],
   mutableFields: ['candidateId', 'category', 'severity', 'reference', 'description', 'voidReason'],
   getDefaults: ({ actor }) => ({ createdBy: actor.id }),
-  async apply(request, next) {
-    await requireRecord(request, 'site', next.siteId, 'siteId');
+  apply(request, next) {
+    requireRecord(request, 'site', next.siteId, 'siteId');
     if (next.candidateId !== null) {
-      const candidate = await requireRecord(request, 'candidate', next.candidateId, 'candidateId');
+      const candidate = requireRecord(request, 'candidate', next.candidateId, 'candidateId');
       assertValid(candidate.siteId === next.siteId, { code: 'wrong_site', field: 'candidateId' });
     }
     return next;

@@ -15,8 +15,8 @@ export const wifiDetailRule: Rule<'wifiDetail'> = {
   isAllowed: () => true,
   mutableFields: ['ssid', 'band', 'channel', 'mac', 'signalDbm', 'downMbps', 'upMbps'],
   getDefaults: ({ item }) => ({ assetId: item.entityId }),
-  async apply(request, next) {
-    assertNotDecommissioned(await requireRecord(request, 'asset', next.assetId, 'assetId'));
+  apply(request, next) {
+    assertNotDecommissioned(requireRecord(request, 'asset', next.assetId, 'assetId'));
     assertNoProblems(validateChannel(next.band, next.channel));
     return next;
   },

@@ -5,10 +5,10 @@ import type { PushItem } from '@/domain/sync/protocol';
 
 type GroupFailure = { readonly item: PushItem; readonly error: RuleError };
 
-async function finishItem({ request, rule }: PreparedItem): Promise<void> {
+function finishItem({ request, rule }: PreparedItem): void {
   const record = request.records.peekRecord(request.item.entity, request.item.entityId);
   if (record) {
-    await rule.finishGroup?.(request, record);
+    rule.finishGroup?.(request, record);
   }
 }
 
@@ -17,26 +17,28 @@ export async function applyGroup(
   items: readonly PushItem[],
   context: RuleContext,
 ): Promise<GroupFailure | null> {
-  const savepoint = context.records.createSavepoint();
-  const appliedItems: [PushItem, PreparedItem][] = [];
+  const { records } = context;
+  const savepoint = records.createSavepoint();
+  const unfinishedItems: { item: PushItem; prepared: PreparedItem }[] = [];
   let currentItem: PushItem | undefined;
   try {
     for (const item of items) {
       currentItem = item;
-      const prepared = await prepareItem(item, context);
-      await applyItem(prepared);
-      appliedItems.push([item, prepared]);
+      const prepared = await records.runStep(() => applyItem(item, context));
+      if (prepared.rule.finishGroup) {
+        unfinishedItems.push({ item, prepared });
+      }
     }
-    for (const [item, prepared] of appliedItems) {
+    for (const { item, prepared } of unfinishedItems) {
       currentItem = item;
-      await finishItem(prepared);
+      await records.runStep(() => finishItem(prepared));
     }
     return null;
   } catch (error) {
     if (!(error instanceof RuleError) || !currentItem) {
       throw error;
     }
-    context.records.rollBackTo(savepoint);
+    records.rollBackTo(savepoint);
     return { item: currentItem, error };
   }
 }

@@ -16,25 +16,22 @@ export type PreparedItem = {
 };
 
 /** Loads the record that `pushedItem` targets and selects the rule that judges it. */
-export async function prepareItem(
-  pushedItem: PushItem,
-  context: RuleContext,
-): Promise<PreparedItem> {
+export function prepareItem(pushedItem: PushItem, context: RuleContext): PreparedItem {
   const { actor, records, now, createId } = context;
   const item = { ...pushedItem, updatedAt: clampInstant(pushedItem.updatedAt, now) };
-  const current = await records.findRecord(item.entity, item.entityId);
+  const current = records.getRecord(item.entity, item.entityId);
   return {
     request: { actor, records, now, createId, item, current },
     rule: selectRule(item.entity, item.payload, current, actor),
   };
 }
 
-async function authorizeItem({ request, rule }: PreparedItem): Promise<void> {
+function authorizeItem({ request, rule }: PreparedItem): void {
   const { actor, current, item, records } = request;
   if (!current && (item.op !== 'create' || records.isOwnedByOtherOrg(item.entity, item.entityId))) {
     throw new RuleError('not_found', [{ code: 'not_found' }]);
   }
-  const isReadable = !current || (await canRead(actor, tagRecord(item.entity, current), records));
+  const isReadable = !current || canRead(actor, tagRecord(item.entity, current), records);
   if (!isReadable || !rule.isAllowed(request)) {
     throw new RuleError('forbidden', [{ code: 'forbidden' }]);
   }
@@ -50,7 +47,7 @@ function assertLatestWrite({ request, rule }: PreparedItem): void {
   }
 }
 
-async function storeRecord(request: WriteRequest<EntityName>, record: EntityRecord): Promise<void> {
+function storeRecord(request: WriteRequest<EntityName>, record: EntityRecord): void {
   const { current, item, records } = request;
   records.putRecord(item.entity, record);
   if (!current) {
@@ -60,23 +57,25 @@ async function storeRecord(request: WriteRequest<EntityName>, record: EntityReco
   if (item.entity !== 'surveyResponse') {
     recordHistory(request, item, 'update', current, record);
   }
-  await restampDependents(tagRecord(item.entity, current), tagRecord(item.entity, record), records);
+  restampDependents(tagRecord(item.entity, current), tagRecord(item.entity, record), records);
 }
 
-/** Applies one item to `request.records`, or throws a `RuleError`. A repeated create is an update. */
-export async function applyItem(prepared: PreparedItem): Promise<void> {
+/** Applies one item to `context.records`, or throws a `RuleError`. A repeated create is an update. */
+export function applyItem(pushedItem: PushItem, context: RuleContext): PreparedItem {
+  const prepared = prepareItem(pushedItem, context);
   const { request, rule } = prepared;
   const { current, item } = request;
-  await authorizeItem(prepared);
+  authorizeItem(prepared);
   if (current) {
     rule.checkState?.(request, current);
   }
   if (current && item.op === 'delete') {
     assertLatestWrite(prepared);
-    await rule.remove?.(request, current);
-    return;
+    rule.remove?.(request, current);
+    return prepared;
   }
   const next = mergeRecord(request, rule);
   assertLatestWrite(prepared);
-  await storeRecord(request, rule.apply ? await rule.apply(request, next) : next);
+  storeRecord(request, rule.apply ? rule.apply(request, next) : next);
+  return prepared;
 }

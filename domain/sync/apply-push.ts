@@ -3,7 +3,6 @@ import { RuleError } from '@/domain/rules/rule-error';
 import { ensurePrimaryCandidate } from '@/domain/rules/site';
 import { applyGroup } from '@/domain/sync/apply-group';
 import { groupPushEntries, listValidItems, type PushEntry } from '@/domain/sync/parse-push';
-import { prefetchItems } from '@/domain/sync/prefetch-items';
 import type { PushResult } from '@/domain/sync/protocol';
 import { reportFailure, toPushResult } from '@/domain/sync/report-failure';
 
@@ -38,13 +37,16 @@ async function applyEntries(
   if (!failure) {
     return items.map(() => OK_RESULT);
   }
-  const failedResult = await reportFailure(failure.item, failure.error, context);
+  const failedResult = await context.records.runStep(() =>
+    reportFailure(failure.item, failure.error, context),
+  );
   return items.map((item) => (item === failure.item ? failedResult : GROUP_FAILED_RESULT));
 }
 
 /**
  * Applies a push to `context.records`. An entry whose id is in `receipts`, or earlier in
- * `entries`, gets its first result again and has no effect.
+ * `entries`, gets its first result again and has no effect. Call `prefetchItems` first, or each
+ * record is read by itself.
  * When `afterGroup` is called, no change made so far can be rolled back any more.
  */
 export async function applyPush(
@@ -59,7 +61,6 @@ export async function applyPush(
   const newReceipts = new Map<string, PushResult>();
 
   const newItems = listValidItems(entries.filter((entry) => !results.has(getKey(entry))));
-  await prefetchItems(newItems, context);
 
   for (const group of groupPushEntries(entries)) {
     const hasFailedBefore = group.some(
@@ -83,7 +84,7 @@ export async function applyPush(
 
   for (const { entity, op, entityId } of newItems) {
     if (entity === 'site' && op === 'create') {
-      await ensurePrimaryCandidate(context, entityId);
+      await context.records.runStep(() => ensurePrimaryCandidate(context, entityId));
     }
   }
   return { results: entries.map((entry) => results.get(getKey(entry)) as PushResult), newReceipts };

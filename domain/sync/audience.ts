@@ -15,30 +15,23 @@ export function listPrincipals(actor: Actor): string[] {
   return isOfficeRole(actor.role) ? [actor.id, OFFICE_PRINCIPAL] : [actor.id];
 }
 
-async function getParentAudience(
-  entity: EntityName,
-  id: string,
-  records: UnitOfWork,
-): Promise<Audience> {
-  const parent = await records.findRecord(entity, id);
+function getParentAudience(entity: EntityName, id: string, records: UnitOfWork): Audience {
+  const parent = records.getRecord(entity, id);
   return parent ? getAudience(tagRecord(entity, parent), records) : [];
 }
 
-async function getPhotoAudience(photo: Photo, records: UnitOfWork): Promise<Audience> {
+function getPhotoAudience(photo: Photo, records: UnitOfWork): Audience {
   // A photo that was deleted from a draft stays private when the draft is submitted.
   if (photo.deletedAt !== null) {
     return [photo.authorId];
   }
-  const parentEntity = await getPhotoParentEntity(photo, records);
-  const audience = await getParentAudience(parentEntity, photo.parentId, records);
+  const parentEntity = getPhotoParentEntity(photo, records);
+  const audience = getParentAudience(parentEntity, photo.parentId, records);
   // An author who has lost access to the job must still be able to upload the file.
   return audience && [...new Set([...audience, photo.authorId])];
 }
 
-export async function getAudience(
-  { entity, record }: TaggedRecord,
-  records: UnitOfWork,
-): Promise<Audience> {
+export function getAudience({ entity, record }: TaggedRecord, records: UnitOfWork): Audience {
   switch (entity) {
     case 'job':
       return [OFFICE_PRINCIPAL, ...record.formerAssigneeIds, record.assigneeId];
@@ -55,12 +48,8 @@ export async function getAudience(
   }
 }
 
-export async function canRead(
-  actor: Actor,
-  tagged: TaggedRecord,
-  records: UnitOfWork,
-): Promise<boolean> {
-  const audience = await getAudience(tagged, records);
+export function canRead(actor: Actor, tagged: TaggedRecord, records: UnitOfWork): boolean {
+  const audience = getAudience(tagged, records);
   return audience === null || listPrincipals(actor).some((entry) => audience.includes(entry));
 }
 
@@ -72,15 +61,15 @@ export function redactUser(user: User, reader: Actor): User {
 }
 
 /** The copy of a record that `actor` may receive, or null if there is none. */
-export async function findReadableRecord<Entity extends EntityName>(
+export function getReadableRecord<Entity extends EntityName>(
   actor: Actor,
   entity: Entity,
   id: string,
   records: UnitOfWork,
-): Promise<EntityRecord<Entity> | null> {
-  const record = await records.findRecord(entity, id);
+): EntityRecord<Entity> | null {
+  const record = records.getRecord(entity, id);
   const tagged = record && tagRecord(entity, record);
-  if (!tagged || !(await canRead(actor, tagged, records))) {
+  if (!tagged || !canRead(actor, tagged, records)) {
     return null;
   }
   return tagged.entity === 'user'

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { groupBy } from '@/domain/group-by';
 import { validateSchema, type Validation } from '@/domain/problems';
 import { identifierSchema } from '@/domain/records/fields';
 import { pushItemSchema, type PushItem } from '@/domain/sync/protocol';
@@ -21,12 +22,7 @@ export function parsePushEntry(rawItem: unknown): PushEntry {
 
 /** Groups in the order of their first members. An entry without a `groupId` is a group of one. */
 export function groupPushEntries(entries: readonly PushEntry[]): PushEntry[][] {
-  const groups = new Map<string | PushEntry, PushEntry[]>();
-  for (const entry of entries) {
-    const key = entry.groupId ?? entry;
-    groups.set(key, [...(groups.get(key) ?? []), entry]);
-  }
-  return [...groups.values()];
+  return [...groupBy(entries, (entry) => entry.groupId ?? entry).values()];
 }
 
 export function listValidItems(entries: readonly PushEntry[]): PushItem[] {

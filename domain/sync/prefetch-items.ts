@@ -4,13 +4,15 @@ import type { PushItem } from '@/domain/sync/protocol';
 import type { Lookup } from '@/domain/sync/record-source';
 import { listDependentLookups } from '@/domain/sync/restamp-dependents';
 
+type PrefetchContext = Pick<RuleContext, 'actor' | 'records'>;
+
 function mayChangeAudience({ entity, op, payload }: PushItem): boolean {
   const isReassignment = entity === 'job' && 'assigneeId' in payload;
   const isSubmission = entity === 'surveyResponse' && payload.status === 'submitted';
   return op === 'update' && (isReassignment || isSubmission);
 }
 
-function listItemLookups(item: PushItem, { actor, records }: RuleContext): Lookup[] {
+function listItemLookups(item: PushItem, { actor, records }: PrefetchContext): Lookup[] {
   const { entity, entityId, payload } = item;
   const current = records.peekRecord(entity, entityId);
   // Several times faster than a spread followed by new properties.
@@ -22,7 +24,7 @@ function listItemLookups(item: PushItem, { actor, records }: RuleContext): Looku
   ];
 }
 
-function listLookups(items: readonly PushItem[], context: RuleContext): Lookup[] {
+function listLookups(items: readonly PushItem[], context: PrefetchContext): Lookup[] {
   const lookups: Lookup[] = [];
   for (const item of items) {
     lookups.push(...listItemLookups(item, context));
@@ -33,7 +35,7 @@ function listLookups(items: readonly PushItem[], context: RuleContext): Lookup[]
 /** Loads what the rules will read for `items`, with at most two calls to the record source. */
 export async function prefetchItems(
   items: readonly PushItem[],
-  context: RuleContext,
+  context: PrefetchContext,
 ): Promise<void> {
   await context.records.prefetch(listLookups(items, context));
   // An update names its references only through the stored record, and a survey through its job.

@@ -2,7 +2,7 @@ import { recordHistory } from '@/domain/rules/history';
 import type { RuleContext } from '@/domain/rules/rule';
 import { RuleError } from '@/domain/rules/rule-error';
 import { prepareItem } from '@/domain/sync/apply-item';
-import { findReadableRecord } from '@/domain/sync/audience';
+import { getReadableRecord } from '@/domain/sync/audience';
 import { mergeRecord } from '@/domain/sync/merge-record';
 import type { PushItem, PushResult } from '@/domain/sync/protocol';
 
@@ -13,25 +13,21 @@ export function toPushResult({ reason, message, problems }: RuleError): PushResu
 }
 
 /** Throws a `RuleError` if the losing values are not valid, since history stores only valid ones. */
-async function recordLosingValues(item: PushItem, context: RuleContext): Promise<void> {
-  const { request, rule } = await prepareItem(item, context);
+function recordLosingValues(item: PushItem, context: RuleContext): void {
+  const { request, rule } = prepareItem(item, context);
   if (request.current) {
     recordHistory(context, request.item, 'conflict', request.current, mergeRecord(request, rule));
   }
 }
 
 /** Builds the result of the item that a rule refused, and keeps a conflict's loser in history. */
-export async function reportFailure(
-  item: PushItem,
-  error: RuleError,
-  context: RuleContext,
-): Promise<PushResult> {
+export function reportFailure(item: PushItem, error: RuleError, context: RuleContext): PushResult {
   const isConflict = error.reason === 'conflict';
   // The phone keeps these values as a private draft. History would show them to the whole org.
   const isSubmittedSurvey = error.problems.some(({ code }) => code === 'survey_submitted');
   if (isConflict && !isSubmittedSurvey) {
     try {
-      await recordLosingValues(item, context);
+      recordLosingValues(item, context);
     } catch (validationError) {
       if (validationError instanceof RuleError) {
         return toPushResult(validationError);
@@ -41,6 +37,6 @@ export async function reportFailure(
   }
   const serverId = isConflict ? item.entityId : error.existingId;
   const server =
-    serverId && (await findReadableRecord(context.actor, item.entity, serverId, context.records));
+    serverId && getReadableRecord(context.actor, item.entity, serverId, context.records);
   return server ? { ...toPushResult(error), server } : toPushResult(error);
 }

@@ -15,24 +15,24 @@ export function listDependentLookups(id: string): Lookup[] {
  * When the audience of a record changes, puts its photos and history again, unchanged. They then
  * get new change stamps, and reach the new readers whose cursors have already passed them.
  */
-export async function restampDependents(
+export function restampDependents(
   previous: TaggedRecord,
   next: TaggedRecord,
   records: UnitOfWork,
-): Promise<void> {
-  if (isEqual(await getAudience(previous, records), await getAudience(next, records))) {
+): void {
+  if (isEqual(getAudience(previous, records), getAudience(next, records))) {
     return;
   }
-  const photos = await records.listRecords('photo', 'parentId', next.record.id);
+  const photos = records.getRecords('photo', 'parentId', next.record.id);
   const subjectIds = [next.record.id, ...photos.map(({ id }) => id)];
-  await records.prefetch(
+  records.assertLoaded(
     subjectIds.map((value) => ({ entity: 'history', field: 'entityId', value })),
   );
   for (const photo of photos) {
     records.putRecord('photo', photo);
   }
   for (const id of subjectIds) {
-    for (const entry of await records.listRecords('history', 'entityId', id)) {
+    for (const entry of records.getRecords('history', 'entityId', id)) {
       records.putRecord('history', entry);
     }
   }

@@ -1,35 +1,18 @@
-import { tagRecord, type EntityRecord, type TaggedRecord } from '@/domain/records/entities';
+import type { EntityRecord, TaggedRecord } from '@/domain/records/entities';
 import type { EntityName } from '@/domain/records/entity-name';
-import type { Payload } from '@/domain/sync/protocol';
-import {
-  LOOKUP_FIELDS,
-  type Lookup,
-  type LookupField,
-  type RecordQuery,
-  type RecordSource,
-} from '@/domain/sync/record-source';
+import { EntityCache } from '@/domain/sync/entity-cache';
+import type { Lookup, LookupField, RecordQuery, RecordSource } from '@/domain/sync/record-source';
 
-type FieldIndex = {
-  /** Values for which the source has been queried. */
-  readonly loadedValues: Set<string>;
-  /** Ids that have held each value. Readers drop those that no longer hold it. */
-  readonly idsByValue: Map<unknown, Set<string>>;
-};
+type ListField<Entity extends EntityName> = Exclude<LookupField<Entity>, 'id'>;
 
-type EntityCache = {
-  readonly records: Map<string, EntityRecord>;
-  readonly indexes: Map<LookupField, FieldIndex>;
-};
+/** `previous` is the version that the change replaced, and undefined for a new record. */
+export type RecordChange = TaggedRecord & { readonly previous: EntityRecord | undefined };
 
-type UndoEntry = { readonly change: TaggedRecord; readonly previous: EntityRecord | undefined };
-
-function getOrCreate<Key, Value>(map: Map<Key, Value>, key: Key, create: () => Value): Value {
-  let value = map.get(key);
-  if (value === undefined) {
-    value = create();
-    map.set(key, value);
+/** Thrown by a synchronous read, and caught by `UnitOfWork.runStep`. */
+class CacheMissError extends Error {
+  constructor(readonly lookups: readonly Lookup[]) {
+    super('A lookup that is not loaded was read outside UnitOfWork.runStep.');
   }
-  return value;
 }
 
 /**
@@ -37,8 +20,8 @@ function getOrCreate<Key, Value>(map: Map<Key, Value>, key: Key, create: () => V
  * source with uncommitted changes on top. The caller stores `listChanges()` in bulk at the end.
  */
 export class UnitOfWork {
-  private readonly caches = new Map<EntityName, EntityCache>();
-  private readonly undoLog: UndoEntry[] = [];
+  private readonly caches: Partial<Record<EntityName, EntityCache>> = {};
+  private readonly undoLog: RecordChange[] = [];
 
   constructor(
     private readonly orgId: string,
@@ -47,68 +30,104 @@ export class UnitOfWork {
 
   /** Loads all of `lookups` that are not cached, with one call to the source. */
   async prefetch(lookups: readonly Lookup[]): Promise<void> {
-    const queries = new Map<FieldIndex, RecordQuery & { values: string[] }>();
+    const queries = new Map<Set<string>, RecordQuery & { values: string[] }>();
     for (const { entity, field, value } of lookups) {
-      const index = this.getIndex(entity, field);
-      if (!index.loadedValues.has(value)) {
-        index.loadedValues.add(value);
-        getOrCreate(queries, index, () => ({ entity, field, values: [] })).values.push(value);
+      const loadedValues = this.getCache(entity).getLoadedValues(field);
+      if (!loadedValues.has(value)) {
+        loadedValues.add(value);
+        const query = queries.get(loadedValues) ?? { entity, field, values: [] };
+        query.values.push(value);
+        queries.set(loadedValues, query);
       }
     }
     if (queries.size === 0) {
       return;
     }
     for (const { entity, record } of await this.source.loadRecords([...queries.values()])) {
-      if (!this.getCache(entity).records.has(record.id)) {
-        this.cacheRecord(entity, record);
+      const cache = this.getCache(entity);
+      if (!cache.getRecord(record.id)) {
+        cache.setRecord(record);
       }
     }
   }
 
-  /** The cached record, without querying the source. Another org's record reads as null. */
-  peekRecord<Entity extends EntityName>(entity: Entity, id: string): EntityRecord<Entity> | null {
-    const record = this.getCache(entity).records.get(id);
-    return record?.orgId === this.orgId ? (record as EntityRecord<Entity>) : null;
+  /**
+   * Runs `step`, which may call `getRecord`, `getRecords` and `assertLoaded`. When one of them needs
+   * what is not cached, the step's changes are undone, and it runs again once that is loaded. It
+   * must therefore have no effect other than `putRecord`.
+   */
+  async runStep<Result>(step: () => Result): Promise<Result> {
+    const savepoint = this.createSavepoint();
+    try {
+      return step();
+    } catch (error) {
+      if (!(error instanceof CacheMissError)) {
+        throw error;
+      }
+      this.rollBackTo(savepoint);
+      await this.prefetch(error.lookups);
+      return this.runStep(step);
+    }
   }
 
-  async findRecord<Entity extends EntityName>(
-    entity: Entity,
-    id: string,
-  ): Promise<EntityRecord<Entity> | null> {
-    if (!this.getIndex(entity, 'id').loadedValues.has(id)) {
-      await this.prefetch([{ entity, field: 'id', value: id }]);
+  /** Within a step. Loads `lookups` together, where reading them in turn would load each by itself. */
+  assertLoaded(lookups: readonly Lookup[]): void {
+    if (!lookups.every(({ entity, field, value }) => this.isLoaded(entity, field, value))) {
+      throw new CacheMissError(lookups);
+    }
+  }
+
+  /** Within a step. */
+  getRecord<Entity extends EntityName>(entity: Entity, id: string): EntityRecord<Entity> | null {
+    if (!this.isLoaded(entity, 'id', id)) {
+      throw new CacheMissError([{ entity, field: 'id', value: id }]);
     }
     return this.peekRecord(entity, id);
   }
 
-  async listRecords<Entity extends EntityName>(
+  /** Within a step. */
+  getRecords<Entity extends EntityName>(
     entity: Entity,
-    field: Exclude<LookupField<Entity>, 'id'>,
+    field: ListField<Entity>,
     value: string,
-  ): Promise<EntityRecord<Entity>[]> {
-    const { loadedValues, idsByValue } = this.getIndex(entity, field);
-    if (!loadedValues.has(value)) {
-      await this.prefetch([{ entity, field, value }]);
-    }
-    const records: EntityRecord<Entity>[] = [];
-    for (const id of idsByValue.get(value) ?? []) {
-      const record = this.peekRecord(entity, id);
-      if (record && (record as Payload)[field] === value) {
-        records.push(record);
-      }
-    }
-    return records;
+  ): EntityRecord<Entity>[] {
+    this.assertLoaded([{ entity, field, value }]);
+    return this.getCache(entity)
+      .listRecords(field, value)
+      .filter(({ orgId }) => orgId === this.orgId) as EntityRecord<Entity>[];
   }
 
-  /** Call after `findRecord(entity, id)`. */
+  findRecord<Entity extends EntityName>(
+    entity: Entity,
+    id: string,
+  ): Promise<EntityRecord<Entity> | null> {
+    return this.runStep(() => this.getRecord(entity, id));
+  }
+
+  listRecords<Entity extends EntityName>(
+    entity: Entity,
+    field: ListField<Entity>,
+    value: string,
+  ): Promise<EntityRecord<Entity>[]> {
+    return this.runStep(() => this.getRecords(entity, field, value));
+  }
+
+  /** The cached record, without querying the source. Another org's record reads as null. */
+  peekRecord<Entity extends EntityName>(entity: Entity, id: string): EntityRecord<Entity> | null {
+    const record = this.getCache(entity).getRecord(id);
+    return record?.orgId === this.orgId ? (record as EntityRecord<Entity>) : null;
+  }
+
+  /** Call after `getRecord(entity, id)`. */
   isOwnedByOtherOrg(entity: EntityName, id: string): boolean {
-    return this.getCache(entity).records.has(id) && this.peekRecord(entity, id) === null;
+    const record = this.getCache(entity).getRecord(id);
+    return record !== undefined && record.orgId !== this.orgId;
   }
 
   putRecord<Entity extends EntityName>(entity: Entity, record: EntityRecord<Entity>): void {
-    const previous = this.getCache(entity).records.get(record.id);
-    this.undoLog.push({ change: tagRecord(entity, record), previous });
-    this.cacheRecord(entity, record);
+    const cache = this.getCache(entity);
+    this.undoLog.push({ entity, record, previous: cache.getRecord(record.id) } as RecordChange);
+    cache.setRecord(record);
   }
 
   createSavepoint(): number {
@@ -116,42 +135,31 @@ export class UnitOfWork {
   }
 
   rollBackTo(savepoint: number): void {
-    for (const { change, previous } of this.undoLog.splice(savepoint).reverse()) {
-      const { records } = this.getCache(change.entity);
+    for (const { entity, record, previous } of this.undoLog.splice(savepoint).reverse()) {
       if (previous) {
-        records.set(previous.id, previous);
+        this.getCache(entity).setRecord(previous);
       } else {
-        records.delete(change.record.id);
+        this.getCache(entity).deleteRecord(record.id);
       }
     }
   }
 
-  /** The last version of each record that was put since `savepoint`, in order of first change. */
-  listChanges(savepoint = 0): TaggedRecord[] {
-    const changes = new Map<string, TaggedRecord>();
-    for (const { change } of this.undoLog.slice(savepoint)) {
-      changes.set(`${change.entity}/${change.record.id}`, change);
+  /** One change for each record that was put since `savepoint`, in order of first change. */
+  listChanges(savepoint = 0): RecordChange[] {
+    const changes = new Map<string, RecordChange>();
+    for (const change of this.undoLog.slice(savepoint)) {
+      const key = `${change.entity}/${change.record.id}`;
+      const firstChange = changes.get(key);
+      changes.set(key, firstChange ? { ...change, previous: firstChange.previous } : change);
     }
     return [...changes.values()];
   }
 
-  private cacheRecord(entity: EntityName, record: EntityRecord): void {
-    this.getCache(entity).records.set(record.id, record);
-    this.getIndex(entity, 'id').loadedValues.add(record.id);
-    for (const field of LOOKUP_FIELDS[entity]) {
-      const { idsByValue } = this.getIndex(entity, field);
-      getOrCreate(idsByValue, (record as Payload)[field], () => new Set()).add(record.id);
-    }
+  private isLoaded(entity: EntityName, field: LookupField, value: string): boolean {
+    return this.getCache(entity).getLoadedValues(field).has(value);
   }
 
   private getCache(entity: EntityName): EntityCache {
-    return getOrCreate(this.caches, entity, () => ({ records: new Map(), indexes: new Map() }));
-  }
-
-  private getIndex(entity: EntityName, field: LookupField): FieldIndex {
-    return getOrCreate(this.getCache(entity).indexes, field, () => ({
-      loadedValues: new Set(),
-      idsByValue: new Map(),
-    }));
+    return (this.caches[entity] ??= new EntityCache(entity));
   }
 }

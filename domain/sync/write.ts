@@ -7,13 +7,21 @@ import type { Payload, PushItem } from '@/domain/sync/protocol';
 /** A push item before it has an item id, a timestamp and a group. */
 export type Write = Pick<PushItem, 'entity' | 'entityId' | 'op' | 'payload'>;
 
-/** The entries of `next` whose values differ from those of `current`. */
+function changesField(current: Payload, next: Payload, field: string): boolean {
+  return next[field] !== undefined && !isEqual(next[field], current[field]);
+}
+
+/** The fields of `next` whose values differ from those of `current`. */
+export function listChangedFields(current: Payload, next: Payload): string[] {
+  return Object.keys(next).filter((field) => changesField(current, next, field));
+}
+
+export function pickFields(record: Payload, fields: readonly string[]): Payload {
+  return Object.fromEntries(fields.map((field) => [field, record[field]]));
+}
+
 export function pickChangedFields(current: Payload, next: Payload): Payload {
-  return Object.fromEntries(
-    Object.entries(next).filter(
-      ([field, value]) => value !== undefined && !isEqual(value, current[field]),
-    ),
-  );
+  return pickFields(next, listChangedFields(current, next));
 }
 
 export function buildCreate<Entity extends EntityName>(
@@ -52,6 +60,5 @@ export function changesAnyField(
   next: Payload,
   fields: readonly string[],
 ): boolean {
-  const changedFields = pickChangedFields(current, next);
-  return fields.some((field) => field in changedFields);
+  return fields.some((field) => changesField(current, next, field));
 }

@@ -3,7 +3,8 @@ import type { ImportPlan } from '@/domain/imports/plan-import';
 import type { ImportedSite } from '@/domain/imports/protocol';
 import type { Actor } from '@/domain/records/user';
 import { applyPush } from '@/domain/sync/apply-push';
-import { parsePushEntry } from '@/domain/sync/parse-push';
+import { listValidItems, parsePushEntry } from '@/domain/sync/parse-push';
+import { prefetchItems } from '@/domain/sync/prefetch-items';
 import { buildCreate, type Write } from '@/domain/sync/write';
 import type { Transaction } from '@/server/database/connection';
 import { ConcurrentWriteError, type BatchWriter } from '@/server/records/write-in-batches';
@@ -57,6 +58,7 @@ export async function saveSites(
           updatedAt: context.now,
         }),
       );
+      await prefetchItems(listValidItems(entries), { ...context, actor });
       const { results } = await applyPush(entries, new Map(), { ...context, actor });
       // The plan has validated every site, so only a write made since then can cause a failure.
       const failure = results.find(({ status }) => status !== 'ok');

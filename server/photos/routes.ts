@@ -2,7 +2,7 @@ import type { FastifyPluginAsync } from 'fastify';
 import { z } from 'zod';
 import { idSchema } from '@/domain/records/fields';
 import { getPhotoRemoteUrl } from '@/domain/records/photo';
-import { findReadableRecord } from '@/domain/sync/audience';
+import { getReadableRecord } from '@/domain/sync/audience';
 import type { ServerContext } from '@/server/context';
 import { ApiError } from '@/server/http/api-error';
 import { parseInput } from '@/server/http/parse-input';
@@ -25,7 +25,9 @@ export const photoRoutes: FastifyPluginAsync<ServerContext> = async (app, contex
     const { size } = parseInput(downloadQuerySchema, query);
     const photoId = idSchema.safeParse(params.id).data;
     const records = createRecordReader(context.database, actor.orgId);
-    const photo = photoId ? await findReadableRecord(actor, 'photo', photoId, records) : null;
+    const photo = photoId
+      ? await records.runStep(() => getReadableRecord(actor, 'photo', photoId, records))
+      : null;
     const jpeg = photo?.remoteUrl ? await context.media.readFile(photo) : null;
     if (!jpeg) {
       throw new ApiError('not_found', 'No photo file has this id.');

@@ -3,7 +3,7 @@ import { getPhotoRemoteUrl, type Photo } from '@/domain/records/photo';
 import type { Actor } from '@/domain/records/user';
 import type { RuleContext } from '@/domain/rules/rule';
 import { applyGroup } from '@/domain/sync/apply-group';
-import { findReadableRecord } from '@/domain/sync/audience';
+import { getReadableRecord } from '@/domain/sync/audience';
 import { buildCreate } from '@/domain/sync/write';
 import type { ServerContext } from '@/server/context';
 import type { Transaction } from '@/server/database/connection';
@@ -38,7 +38,9 @@ async function findOrCreatePhoto(context: RuleContext, upload: PhotoUpload): Pro
   if (!(await context.records.findRecord('photo', upload.photoId))) {
     await createPlaceholder(context, upload);
   }
-  const photo = await findReadableRecord(context.actor, 'photo', upload.photoId, context.records);
+  const photo = await context.records.runStep(() =>
+    getReadableRecord(context.actor, 'photo', upload.photoId, context.records),
+  );
   if (!photo) {
     throw createForbiddenError();
   }

@@ -2,6 +2,9 @@ import type { Transaction } from '@/server/database/connection';
 import { queryPrepared } from '@/server/database/prepared-statement';
 import { enqueueJob } from '@/server/queue/enqueue-job';
 
+const INSERT_PENDING_PUSHES =
+  'insert into pending_pushes (notification_id) select unnest($1::uuid[])';
+
 export async function enqueuePushes(
   transaction: Transaction,
   orgId: string,
@@ -10,11 +13,9 @@ export async function enqueuePushes(
   if (notificationIds.length === 0) {
     return;
   }
-  await queryPrepared(
-    transaction,
-    'insert into pending_pushes (notification_id) select unnest($1::uuid[])',
-    [notificationIds],
-  );
-  // A key for each org, so that the transactions of two orgs never wait on one job row.
-  await enqueueJob(transaction, 'send_pushes', { key: orgId });
+  await Promise.all([
+    queryPrepared(transaction, INSERT_PENDING_PUSHES, [notificationIds]),
+    // A key for each org, so that the transactions of two orgs never wait on one job row.
+    enqueueJob(transaction, 'send_pushes', { key: orgId }),
+  ]);
 }

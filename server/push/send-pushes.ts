@@ -84,12 +84,16 @@ export const sendPushes: Task = async (context) => {
   await database
     .delete(pendingPushes)
     .where(lt(pendingPushes.queuedAt, offsetNow(-MAX_PENDING_SECONDS)));
-  for (;;) {
+  while ((await database.$count(pendingPushes)) > 0) {
     const deliveries = await runTransaction(database, (transaction) =>
       sendBatch(transaction, expo),
     );
     if (deliveries === null) {
-      break;
+      await enqueueJob(database, 'send_pushes', {
+        key: 'pending',
+        delaySeconds: RECHECK_DELAY_SECONDS,
+      });
+      return;
     }
     for (const { recipient, ticket } of deliveries) {
       if (ticket.status === 'error') {
@@ -99,11 +103,5 @@ export const sendPushes: Task = async (context) => {
     if (deliveries.some(isRateLimited)) {
       throw new Error('Expo returned MessageRateExceeded.');
     }
-  }
-  if ((await database.$count(pendingPushes)) > 0) {
-    await enqueueJob(database, 'send_pushes', {
-      key: 'pending',
-      delaySeconds: RECHECK_DELAY_SECONDS,
-    });
   }
 };

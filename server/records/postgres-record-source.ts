@@ -1,34 +1,25 @@
-import { LRUCache } from 'lru-cache';
-import { tagRecord, type EntityRecord, type TaggedRecord } from '@/domain/records/entities';
+import { tagRecord, type TaggedRecord } from '@/domain/records/entities';
 import type { EntityName } from '@/domain/records/entity-name';
 import type { RecordQuery, RecordSource } from '@/domain/sync/record-source';
 import { UnitOfWork } from '@/domain/sync/unit-of-work';
 import type { Queryable } from '@/server/database/connection';
 import { queryPrepared } from '@/server/database/prepared-statement';
 import { RECORD_SQL, quoteColumn } from '@/server/records/record-sql';
+import { TEMPLATE_KEY, loadTemplate } from '@/server/records/template-cache';
 
-type RecordRow = { readonly entity: EntityName; readonly json: string };
-
-const TEMPLATE_CACHE_CHARACTER_COUNT = 2_000_000;
-
-/** By JSON text, so never stale. Parsing a template takes longer than validating a survey with it. */
-const parsedTemplates = new LRUCache<string, EntityRecord>({
-  maxSize: TEMPLATE_CACHE_CHARACTER_COUNT,
-  sizeCalculation: (_, json) => json.length,
-  memoMethod: (json) => JSON.parse(json),
-});
+/** `text` is the record's JSON, or for a template its cache key. */
+type RecordRow = { readonly entity: EntityName; readonly text: string };
 
 function buildSelect({ entity, field }: RecordQuery, index: number, orgParameter: string): string {
   const { table, json } = RECORD_SQL[entity];
+  const text = entity === 'formTemplate' ? TEMPLATE_KEY : json;
   // Unlike `=`, this operator cannot use the stamp index, which would scan the whole org.
   const orgFilter = field === 'id' ? '' : `and org_id is not distinct from ${orgParameter}`;
-  return `select '${entity}' as entity, ${json} as json from ${table} stored
+  return `select '${entity}' as entity, ${text} as text from ${table} stored
     where ${quoteColumn(field)} = any($${index + 1}) ${orgFilter}`;
 }
 
 export class PostgresRecordSource implements RecordSource {
-  private readonly loadedRecords = new Map<string, EntityRecord>();
-
   constructor(
     private readonly database: Queryable,
     private readonly orgId: string,
@@ -46,23 +37,13 @@ export class PostgresRecordSource implements RecordSource {
       queries.map((query, index) => buildSelect(query, index, orgParameter)).join(' union all '),
       [...queries.map(({ values }) => values), ...orgValues],
     );
-    return rows.map(({ entity, json }) => {
-      const record: EntityRecord =
-        entity === 'formTemplate' ? parsedTemplates.memo(json) : JSON.parse(json);
-      this.loadedRecords.set(
-        `${entity}/${record.id}`,
-        this.getLoadedRecord(entity, record.id) ?? record,
-      );
-      return tagRecord(entity, record);
-    });
-  }
-
-  /** The first version of a record that `loadRecords` returned. */
-  getLoadedRecord<Entity extends EntityName>(
-    entity: Entity,
-    id: string,
-  ): EntityRecord<Entity> | undefined {
-    return this.loadedRecords.get(`${entity}/${id}`) as EntityRecord<Entity> | undefined;
+    const records: TaggedRecord[] = [];
+    for (const { entity, text } of rows) {
+      const record =
+        entity === 'formTemplate' ? await loadTemplate(this.database, text) : JSON.parse(text);
+      records.push(tagRecord(entity, record));
+    }
+    return records;
   }
 }
 

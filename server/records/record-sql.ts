@@ -3,16 +3,11 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import { ENTITY_NAMES, type EntityName } from '@/domain/records/entity-name';
 import { RECORD_TABLES, getRecordColumns } from '@/server/database/record-tables';
 
-/** SQL fragments that convert between an entity's table and its records as JSON. */
+/** SQL fragments that read an entity's records as JSON. */
 type RecordSql = {
   readonly table: string;
   /** The JSON text of the record in the row with the alias `stored`. */
   readonly json: string;
-  /** The record's columns, and its fields in the same order. */
-  readonly columns: string;
-  readonly inputFields: string;
-  /** The column definition list that `json_to_recordset` needs to read records as `input`. */
-  readonly fieldDefinitions: string;
 };
 
 export function quoteColumn(field: string): string {
@@ -29,17 +24,12 @@ function buildOutputExpression(field: string, column: Column): string {
 function buildRecordSql(entity: EntityName): RecordSql {
   const table = RECORD_TABLES[entity];
   const columns = Object.entries<Column>(getRecordColumns(table));
-  const joinColumns = (format: (field: string, column: Column) => string): string =>
-    columns.map(([field, column]) => format(field, column)).join(', ');
-  const output = joinColumns(
-    (field, column) => `${buildOutputExpression(field, column)} as "${field}"`,
+  const output = columns.map(
+    ([field, column]) => `${buildOutputExpression(field, column)} as "${field}"`,
   );
   return {
     table: getTableName(table),
-    json: `(select row_to_json(record)::text from (select ${output}) record)`,
-    columns: joinColumns(quoteColumn),
-    inputFields: joinColumns((field) => `input."${field}"`),
-    fieldDefinitions: joinColumns((field, column) => `"${field}" ${column.getSQLType()}`),
+    json: `(select row_to_json(record)::text from (select ${output.join(', ')}) record)`,
   };
 }
 

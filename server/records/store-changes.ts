@@ -1,14 +1,16 @@
-import type { TaggedRecord } from '@/domain/records/entities';
 import type { EntityName } from '@/domain/records/entity-name';
-import type { Audience } from '@/domain/sync/audience';
-import type { Payload } from '@/domain/sync/protocol';
 import type { Transaction } from '@/server/database/connection';
 import { queryPrepared } from '@/server/database/prepared-statement';
+import { INPUT_COLUMNS, type Change } from '@/server/records/input-columns';
 import { RECORD_SQL } from '@/server/records/record-sql';
 
-export type Change = TaggedRecord & { readonly isNew: boolean; readonly audience: Audience };
-
-type Batch = { readonly entity: EntityName; readonly isNew: boolean; readonly rows: object[] };
+type Batch = {
+  readonly entity: EntityName;
+  readonly isNew: boolean;
+  readonly changes: Change[];
+  /** The position of each of `changes` among those of all batches, from 1. */
+  readonly ordinals: number[];
+};
 
 /** Reserves `$2` stamps. They follow the database's time, and still ascend if that steps back. */
 const ADVANCE_CLOCK = `update org_clocks
@@ -18,38 +20,37 @@ const ADVANCE_CLOCK = `update org_clocks
 /** Takes the stamps after `$2`, and leaves the clock to the caller. */
 const USE_RESERVED_STAMPS = 'select $1::uuid as org_id, $2::bigint as base_stamp';
 
-/** Never an upsert: an id that another org has just taken must fail, not overwrite that org's row. */
-function buildStatement({ entity, isNew }: Batch, rowsParameter: string): string {
-  const { table, columns, inputFields, fieldDefinitions } = RECORD_SQL[entity];
-  const targets = `${columns}, audience, stamp`;
-  const values = `${inputFields}, input.audience, (select base_stamp from clock) + input.ordinal`;
-  const input = `json_to_recordset(${rowsParameter})
-    as input(${fieldDefinitions}, audience text[], ordinal integer)`;
+/**
+ * Never an upsert: an id that another org has just taken must fail, not overwrite that org's row.
+ * `addParameter` returns the placeholder of the value that it adds.
+ */
+function buildStatement(
+  { entity, isNew, changes, ordinals }: Batch,
+  addParameter: (value: unknown) => string,
+): string {
+  const { table } = RECORD_SQL[entity];
+  const columns = INPUT_COLUMNS[entity];
+  const targets = `${columns.map(({ name }) => name).join(', ')}, stamp`;
+  const values = [
+    ...columns.map((column) => column.buildUnnest(addParameter(column.buildParameter(changes)))),
+    `(select base_stamp from clock) + unnest(${addParameter(ordinals)}::integer[])`,
+  ].join(', ');
   return isNew
-    ? `insert into ${table} (${targets}) select ${values} from ${input}`
-    : `update ${table} stored set (${targets}) = (${values}) from ${input}
+    ? `insert into ${table} (org_id, ${targets}) select $1, ${values}`
+    : `update ${table} stored set (${targets}) = (select input.*)
+       from (select ${values}) input(${targets})
        where stored.id = input.id and stored.org_id is not distinct from $1`;
-}
-
-/** Omits null fields: PostgreSQL reads a missing key as null, and parses each key that is present. */
-function buildRow({ record, audience }: Change, ordinal: number): object {
-  const row: Record<string, unknown> = { ordinal, audience: audience ?? undefined };
-  for (const field in record) {
-    const value = (record as Payload)[field];
-    if (value !== null) {
-      row[field] = value;
-    }
-  }
-  return row;
 }
 
 function groupChanges(changes: readonly Change[]): Batch[] {
   const batches = new Map<string, Batch>();
   changes.forEach((change, index) => {
-    const { entity, isNew } = change;
+    const { entity } = change;
+    const isNew = !change.previous;
     const key = `${entity}/${isNew}`;
-    const batch = batches.get(key) ?? { entity, isNew, rows: [] };
-    batch.rows.push(buildRow(change, index + 1));
+    const batch = batches.get(key) ?? { entity, isNew, changes: [], ordinals: [] };
+    batch.changes.push(change);
+    batch.ordinals.push(index + 1);
     batches.set(key, batch);
   });
   // The same set of batches gives the same prepared statement.
@@ -69,14 +70,11 @@ export async function storeChanges(
   if (changes.length === 0) {
     return;
   }
-  const batches = groupChanges(changes);
-  const statements = batches.map(
-    (batch, index) => `batch_${index} as (${buildStatement(batch, `$${index + 3}`)})`,
-  );
+  const parameters: unknown[] = [orgId, baseStamp ?? changes.length];
+  const statements = groupChanges(changes)
+    .map((batch) => buildStatement(batch, (value) => `$${parameters.push(value)}`))
+    .map((statement, index) => `batch_${index} as (${statement})`);
   const clock = baseStamp === undefined ? ADVANCE_CLOCK : USE_RESERVED_STAMPS;
-  await queryPrepared(transaction, `with clock as (${clock}), ${statements.join(', ')} select`, [
-    orgId,
-    baseStamp ?? changes.length,
-    ...batches.map(({ rows }) => JSON.stringify(rows)),
-  ]);
+  const text = `with clock as (${clock}), ${statements.join(', ')} select`;
+  await queryPrepared(transaction, text, parameters);
 }

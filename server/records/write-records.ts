@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { User } from '@/domain/records/user';
 import type { RuleContext } from '@/domain/rules/rule';
+import { settleAll } from '@/domain/settle-all';
+import type { UnitOfWork } from '@/domain/sync/unit-of-work';
 import type { Transaction } from '@/server/database/connection';
 import { queryPrepared } from '@/server/database/prepared-statement';
 import { users } from '@/server/database/schema/orgs';
@@ -58,32 +60,33 @@ async function claimPushToken(
 /**
  * The one write path for records. Locks the org, runs `work`, and stores what it put in `records`.
  * A large write can call this once for each chunk within one transaction.
+ * The queries of `preload` are sent right behind the lock's, which saves a round trip.
  */
 export async function writeRecords<Result>(
   transaction: Transaction,
   orgId: string,
   work: (context: WriteContext, writer: ChangeWriter) => Promise<Result>,
+  preload?: (records: UnitOfWork) => Promise<void>,
 ): Promise<Result> {
-  const now = await lockOrg(transaction, orgId);
   const writer = new ChangeWriter(transaction, orgId);
-  const { records, source } = writer;
+  const { records } = writer;
+  const [now] = await settleAll([lockOrg(transaction, orgId), preload?.(records)]);
   const result = await work({ records, now, createId: randomUUID }, writer).finally(() =>
     writer.waitForChunks(),
   );
   await writer.storeRemainingChanges();
 
   const newNotifications = writer.storedChanges.filter(
-    ({ entity, isNew }) => entity === 'notification' && isNew,
+    ({ entity, previous }) => entity === 'notification' && !previous,
   );
   await enqueuePushes(
     transaction,
     orgId,
     newNotifications.map(({ record }) => record.id),
   );
-  for (const { entity, record } of writer.storedChanges.toReversed()) {
+  for (const { entity, record, previous } of writer.storedChanges.toReversed()) {
     const isNewToken =
-      entity === 'user' &&
-      record.pushToken !== source.getLoadedRecord(entity, record.id)?.pushToken;
+      entity === 'user' && record.pushToken !== (previous as User | undefined)?.pushToken;
     if (isNewToken && record.pushToken !== null) {
       await claimPushToken(transaction, record.id, record.pushToken);
     }

@@ -1,10 +1,10 @@
 import type { PhotoParent } from '@/domain/photos/pending-photo';
 import type { PhotoCategory } from '@/domain/records/photo';
+import { settleAll } from '@/domain/settle-all';
 import type { Db } from '@/services/database/local-database';
 import { findLocalValue, putLocalValue } from '@/services/database/local-values';
 import type { GalleryService } from '@/services/device/gallery';
 import type { PhotoLibrary } from '@/services/photos/photo-library';
-import { settleAll } from '@/utils/settle-all';
 
 const CAPTURE_TARGET_KEY = 'captureTarget';
 

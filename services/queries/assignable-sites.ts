@@ -1,10 +1,10 @@
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { groupBy } from '@/domain/group-by';
 import { OPEN_JOB_STATUSES, type JobType } from '@/domain/records/job';
 import { isAnyOf } from '@/services/database/json-sql';
 import type { Db } from '@/services/database/local-database';
 import { jobs, sites } from '@/services/database/record-tables';
 import { matchesSearch } from '@/services/queries/text-search';
-import { groupBy } from '@/utils/group-by';
 
 /** A job that awaits review may be returned, so a second one would still duplicate it. */
 const isUnfinished = inArray(jobs.status, [...OPEN_JOB_STATUSES, 'submitted']);

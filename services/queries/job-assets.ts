@@ -1,11 +1,11 @@
 import { and, eq, or, sql } from 'drizzle-orm';
 import type { AssetWork } from '@/domain/assets/job-work';
+import { groupBy } from '@/domain/group-by';
 import type { Job } from '@/domain/records/job';
 import type { JobAsset } from '@/domain/records/job-asset';
 import { isAnyOf } from '@/services/database/json-sql';
 import type { Db } from '@/services/database/local-database';
 import { assets, jobAssets, wifiDetails } from '@/services/database/record-tables';
-import { groupBy } from '@/utils/group-by';
 
 /** Oldest first. */
 export async function listJobAssets(db: Db, jobId: string): Promise<JobAsset[]> {

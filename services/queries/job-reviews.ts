@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { AssetWork } from '@/domain/assets/job-work';
 import { localizeTemplate } from '@/domain/forms/format-answer';
 import { isAfterApproval, listSubmissions } from '@/domain/forms/latest-surveys';
+import { groupBy } from '@/domain/group-by';
 import type { Candidate } from '@/domain/records/candidate';
 import type { Job } from '@/domain/records/job';
 import {
@@ -10,11 +11,10 @@ import {
   type ReviewedSurvey,
 } from '@/domain/review/job-review';
 import { isAnyOf } from '@/services/database/json-sql';
+import type { Db } from '@/services/database/local-database';
 import { assets, jobAssets, violations, wifiDetails } from '@/services/database/record-tables';
 import { listRecords } from '@/services/database/records';
-import type { Db } from '@/services/database/local-database';
 import { compareCandidates } from '@/services/queries/site-detail';
-import { groupBy } from '@/utils/group-by';
 
 export const JOB_REVIEW_ENTITIES = [
   'org',

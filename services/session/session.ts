@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 import type { User } from '@/domain/records/user';
 import { createAuthenticatedClient, type SignOutReason } from '@/services/api/authenticated-client';
 import type { LocalDatabase } from '@/services/database/local-database';
-import { findRecord } from '@/services/database/records';
+import { findRecord, putRecords } from '@/services/database/records';
 import type { DeviceServices } from '@/services/device/device-services';
 import { PhotoLibrary } from '@/services/photos/photo-library';
 import { writeCredentials, type Credentials } from '@/services/session/credentials';
@@ -12,7 +12,7 @@ import { CorrectedClock } from '@/services/sync/corrected-clock';
 import { SyncEngine } from '@/services/sync/engine/sync-engine';
 import { startSyncTriggers } from '@/services/sync/engine/sync-triggers';
 import { LocalStore } from '@/services/sync/local-store';
-import { putPulledRecords } from '@/services/sync/outbox/overlay';
+import { restoreOverlay } from '@/services/sync/outbox/overlay';
 import { QueueActions } from '@/services/sync/queue/queue-actions';
 
 export type SessionDevice = Pick<
@@ -46,9 +46,10 @@ async function startSession(database: LocalDatabase, options: SessionOptions): P
   const { userId } = credentials;
   const { generation, lastSyncAt, clock: clockState } = await readCheckpoint(database.db);
   if (loginUser) {
-    await database.runTransaction((transaction) =>
-      putPulledRecords(transaction, 'user', [loginUser], generation),
-    );
+    await database.runTransaction(async (transaction) => {
+      await putRecords(transaction, 'user', [loginUser], generation);
+      await restoreOverlay(transaction, 'user', [loginUser]);
+    });
     await writeCredentials(device.secureStore, credentials);
   }
   const user = await findRecord(database.db, 'user', userId);

@@ -4,7 +4,7 @@ import { ENTITY_NAMES, type EntityName } from '@/domain/records/entity-name';
 import { getPhotoRemoteUrl } from '@/domain/records/photo';
 import type { Actor } from '@/domain/records/user';
 import { applyPush } from '@/domain/sync/apply-push';
-import { findReadableRecord } from '@/domain/sync/audience';
+import { getReadableRecord } from '@/domain/sync/audience';
 import { parsePushEntry } from '@/domain/sync/parse-push';
 import type { Changes, PullResponse, PushResponse, PushResult } from '@/domain/sync/protocol';
 import { UnitOfWork } from '@/domain/sync/unit-of-work';
@@ -50,7 +50,7 @@ export class FakeStorage {
     const records = this.createUnitOfWork();
     const changes = Object.fromEntries(ENTITY_NAMES.map((entity) => [entity, []]));
     for (const { entity, id } of page) {
-      const record = await findReadableRecord(actor, entity, id, records);
+      const record = await records.runStep(() => getReadableRecord(actor, entity, id, records));
       changes[entity].push(...(record ? [record] : []));
     }
     return {

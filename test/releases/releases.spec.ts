@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { cpSync, readFileSync, readdirSync } from 'node:fs';
 import { Client } from 'pg';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { groupBy } from '@/domain/group-by';
 import type { EntityName } from '@/domain/records/entity-name';
 import type { Changes } from '@/domain/sync/protocol';
 import { readSettings } from '@/server/settings';
@@ -11,7 +12,6 @@ import { getSamplePaths, type SampleManifest } from '@/test/releases/sample';
 import { Phone } from '@/test/support/phone';
 import { createServerEnvironment } from '@/test/support/server-environment';
 import { signIn, type TestUser } from '@/test/support/server-org';
-import { groupBy } from '@/utils/group-by';
 
 const RELEASES = readdirSync(__dirname).filter((name) => /^\d+\.\d+$/.test(name));
 /** Includes instants, which the server clamps if its clock is before the day of the sample. */

@@ -5,6 +5,7 @@ import {
   buildJobItem,
   buildSiteItem,
   buildUpdateItem,
+  buildViolationItem,
   groupItems,
 } from '@/test/support/push-items';
 import { getPushToken, holdLock, registerPushToken } from '@/test/support/server-scenario';
@@ -134,6 +135,29 @@ test('the server records when it received a record', async ({ server, org }) => 
     item.entityId,
   ]);
   expect(row.received_at.getTime()).toBeGreaterThanOrEqual(Date.parse(serverTime));
+});
+
+describe("text with the syntax of PostgreSQL's arrays", () => {
+  const TEXTS = ['NULL', '{a,"b"}', 'C:\\new\\', '\\u0041', 'line\nbreak\t\u0001', '"', '📡 ñ'];
+
+  test('is stored unchanged in a text column', async ({ org, site }) => {
+    await org.surveyor.seedItems(
+      TEXTS.map((description) => buildViolationItem(site.siteId, { description })),
+    );
+    const { violation } = (await org.surveyor.pullAll()).changes;
+    expect(violation.map(({ description }) => description)).toEqual(TEXTS);
+  });
+
+  test('is stored unchanged in a JSON column', async ({ org, site }) => {
+    const item = buildViolationItem(site.siteId);
+    await org.surveyor.seedItems([
+      item,
+      ...TEXTS.map((description) => buildUpdateItem('violation', item.entityId, { description })),
+    ]);
+    const { history } = (await org.surveyor.pullAll()).changes;
+    const entries = history.filter(({ entityId }) => entityId === item.entityId);
+    expect(entries.map(({ values }) => values.description)).toEqual(TEXTS);
+  });
 });
 
 describe('a push that is written in several chunks', () => {

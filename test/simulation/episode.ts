@@ -1,5 +1,5 @@
 import FakeTimers from '@sinonjs/fake-timers';
-import { settleAll } from '@/utils/settle-all';
+import { settleAll } from '@/domain/settle-all';
 import type { Cluster } from '@/test/simulation/cluster';
 import { healPhones, inspectPhones } from '@/test/simulation/heal';
 import {

@@ -1,9 +1,9 @@
+import { groupBy } from '@/domain/group-by';
 import { ENTITY_NAMES, type EntityName } from '@/domain/records/entity-name';
 import type { Changes } from '@/domain/sync/protocol';
 import { MARKER_PATTERN, type Ledger } from '@/test/simulation/ledger';
 import type { Violation } from '@/test/simulation/violation';
 import type { TestUser } from '@/test/support/server-org';
-import { groupBy } from '@/utils/group-by';
 
 const SERVER_CREATED_ENTITIES: readonly EntityName[] = ['history', 'notification'];
 

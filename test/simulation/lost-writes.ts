@@ -1,10 +1,10 @@
+import { groupBy } from '@/domain/group-by';
 import { ENTITY_NAMES } from '@/domain/records/entity-name';
 import type { Changes, Payload } from '@/domain/sync/protocol';
 import type { Write } from '@/domain/sync/write';
 import { formatRecordKey } from '@/services/sync/outbox/items';
 import type { Ledger, SavedWrite } from '@/test/simulation/ledger';
 import type { Violation } from '@/test/simulation/violation';
-import { groupBy } from '@/utils/group-by';
 
 /** Field values that are kept somewhere for a record. */
 type Trace = Pick<Write, 'entity' | 'entityId' | 'payload'>;

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { groupBy } from '@/domain/group-by';
 import type { Violation } from '@/test/simulation/violation';
-import { groupBy } from '@/utils/group-by';
 
 /** Each worker opens up to 10 PostgreSQL connections. */
 const MAX_DEFAULT_WORKER_COUNT = 4;

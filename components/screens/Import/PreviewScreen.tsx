@@ -14,11 +14,11 @@ import { PreviewFooter } from '@/components/screens/Import/PreviewFooter';
 import { ImportedSiteRow, ProblemRow } from '@/components/screens/Import/PreviewRows';
 import { SPACING } from '@/constants/theme';
 import { getPlannedPoint } from '@/domain/geo/point';
+import { groupBy } from '@/domain/group-by';
 import { WHOLE_FILE_ROW, isImportProblem, type ImportProblem } from '@/domain/imports/problems';
 import type { ImportedSite } from '@/domain/imports/protocol';
 import type { ImportResult, SiteImport } from '@/hooks/office/useSiteImport';
 import { useIsTablet } from '@/hooks/theme/useIsTablet';
-import { groupBy } from '@/utils/group-by';
 
 /** The first of these that has rows is shown at first. */
 const GROUPS_BY_URGENCY: readonly PreviewGroup[] = ['problems', 'updated', 'created'];

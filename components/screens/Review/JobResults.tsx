@@ -9,10 +9,10 @@ import { SegmentedControl } from '@/components/List/SegmentedControl';
 import { PhotoThumbnail } from '@/components/Photo/PhotoThumbnail';
 import { SurveyAnswers } from '@/components/Survey/SurveyAnswers';
 import { ViolationRow } from '@/components/Violation/ViolationRow';
+import { groupBy } from '@/domain/group-by';
 import { FAILED_VISIT_FIELD_KEY, type Photo } from '@/domain/records/photo';
 import { listCurrentPhotos, type JobReview } from '@/domain/review/job-review';
 import { useCandidateName } from '@/hooks/sites/useCandidateName';
-import { groupBy } from '@/utils/group-by';
 
 type PhotoSectionProps = { readonly title: string; readonly photos: readonly Photo[] | undefined };
 

@@ -5,10 +5,16 @@ import { ENTITY_NAMES } from '@/domain/records/entity-name';
 import type { PullResponse } from '@/domain/sync/protocol';
 import type { Db, Transaction } from '@/services/database/local-database';
 import { outbox } from '@/services/database/local-tables';
+import { putRecords } from '@/services/database/records';
 import { requeueLostUploads } from '@/services/photos/upload-queue';
 import { readCheckpoint, updateCheckpoint, type Checkpoint } from '@/services/sync/checkpoint';
 import { hasItems } from '@/services/sync/outbox/items';
-import { dropStaleRecords, putPulledRecords, rebuildRecords } from '@/services/sync/outbox/overlay';
+import {
+  OVERLAY_STATES,
+  dropStaleRecords,
+  rebuildRecords,
+  restoreOverlay,
+} from '@/services/sync/outbox/overlay';
 
 const JOURNAL_RETENTION_DAYS = 90;
 
@@ -78,8 +84,13 @@ export async function storePage(
   if (checkpoint.isResyncing && (await hasItems(db, ['replay']))) {
     return false;
   }
+  const hasOverlay = await hasItems(db, OVERLAY_STATES);
   for (const entity of ENTITY_NAMES) {
-    await putPulledRecords(transaction, entity, changes[entity] ?? [], checkpoint.generation);
+    const records = changes[entity] ?? [];
+    await putRecords(transaction, entity, records, checkpoint.generation);
+    if (hasOverlay) {
+      await restoreOverlay(transaction, entity, records);
+    }
   }
   if (!hasMore) {
     await finishPull(transaction, checkpoint, serverTime);

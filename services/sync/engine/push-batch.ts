@@ -1,9 +1,9 @@
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { groupBy } from '@/domain/group-by';
 import { MAX_PUSH_ITEM_COUNT } from '@/domain/limits';
 import type { Transaction } from '@/services/database/local-database';
 import { outbox } from '@/services/database/local-tables';
 import { PENDING_STATES, matchItems } from '@/services/sync/outbox/items';
-import { groupBy } from '@/utils/group-by';
 
 /** Far below the server's limit, so that a batch finishes on a weak link. One group may exceed it. */
 const TARGET_BATCH_BYTES = 512 * 1024;

@@ -1,11 +1,11 @@
 import type { AxiosInstance } from 'axios';
+import { settleAll } from '@/domain/settle-all';
 import type { PushResponse, PushResult } from '@/domain/sync/protocol';
 import { ApiError } from '@/services/api/api-error';
 import { postItems } from '@/services/api/sync-api';
 import { claimBatch, splitIntoGroups, type BatchItem } from '@/services/sync/engine/push-batch';
 import { storePushResults } from '@/services/sync/engine/push-results';
 import type { LocalStore } from '@/services/sync/local-store';
-import { settleAll } from '@/utils/settle-all';
 
 const TOO_LARGE_RESULT: PushResult = {
   status: 'rejected',

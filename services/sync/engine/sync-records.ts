@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios';
+import { settleAll } from '@/domain/settle-all';
 import type { PullResponse } from '@/domain/sync/protocol';
 import { fetchChanges } from '@/services/api/sync-api';
 import type { LocalDatabase } from '@/services/database/local-database';
@@ -8,7 +9,6 @@ import { pushOutbox } from '@/services/sync/engine/push';
 import type { LocalStore } from '@/services/sync/local-store';
 import { PENDING_STATES, hasItems } from '@/services/sync/outbox/items';
 import { retryWaitingEntries } from '@/services/sync/queue/requeue';
-import { settleAll } from '@/utils/settle-all';
 
 /** Bounds the memory of a pull. */
 const MAX_BUFFERED_PAGE_COUNT = 8;

@@ -1,4 +1,5 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { groupBy } from '@/domain/group-by';
 import type { EntityRecord } from '@/domain/records/entities';
 import type { EntityName } from '@/domain/records/entity-name';
 import { isAnyOf } from '@/services/database/json-sql';
@@ -7,10 +8,9 @@ import { outbox, serverCopies, type OutboxState } from '@/services/database/loca
 import { RECORD_TABLES } from '@/services/database/record-tables';
 import { deleteRecords, putRecords } from '@/services/database/records';
 import { listItems, matchRecordItems, type RecordKey } from '@/services/sync/outbox/items';
-import { groupBy } from '@/utils/group-by';
 
 /** The items whose payloads are laid over the server's copy. */
-const OVERLAY_STATES: OutboxState[] = ['queued', 'sent', 'acknowledged', 'attention'];
+export const OVERLAY_STATES: OutboxState[] = ['queued', 'sent', 'acknowledged', 'attention'];
 
 function groupIdsByEntity(keys: readonly RecordKey[]): [EntityName, string[]][] {
   return [...groupBy(keys, ({ entity }) => entity)].map(([entity, entityKeys]) => [
@@ -104,16 +104,14 @@ export async function editOverlay(
   await rebuildRecords(transaction, keys);
 }
 
-/** Stores `records` as the server's copies, and lays the unsynced items over them again. */
-export async function putPulledRecords(
+/** Call after storing pulled records. Lays their unsynced items over them again. */
+export async function restoreOverlay(
   transaction: Transaction,
   entity: EntityName,
-  records: readonly EntityRecord[],
-  generation: number,
+  pulledRecords: readonly EntityRecord[],
 ): Promise<void> {
   const { db } = transaction;
-  await putRecords(transaction, entity, records, generation);
-  const pulledIds = records.map(({ id }) => id);
+  const pulledIds = pulledRecords.map(({ id }) => id);
   const overlaidIds = await listOverlaidIds(db, entity, pulledIds);
   if (overlaidIds.length === 0) {
     return;

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { groupBy } from '@/domain/group-by';
 import type { User } from '@/domain/records/user';
 import { prefetchItems } from '@/domain/sync/prefetch-items';
 import { UnitOfWork } from '@/domain/sync/unit-of-work';
@@ -18,7 +19,6 @@ import {
   type NewItem,
 } from '@/services/sync/outbox/items';
 import { preserveServerCopies } from '@/services/sync/outbox/overlay';
-import { groupBy } from '@/utils/group-by';
 
 export type Author = {
   readonly clock: CorrectedClock;

@@ -1,4 +1,5 @@
 import { inArray } from 'drizzle-orm';
+import { groupBy } from '@/domain/group-by';
 import type { Problem } from '@/domain/problems';
 import type { Asset } from '@/domain/records/asset';
 import type { EntityRecord } from '@/domain/records/entities';
@@ -12,7 +13,6 @@ import {
   hasItems,
   listItems,
 } from '@/services/sync/outbox/items';
-import { groupBy } from '@/utils/group-by';
 
 /** The payload fields that hold the id of a record which must exist first. */
 export const REFERENCE_FIELDS = [

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { groupBy } from '@/utils/group-by';
+import { groupBy } from '@/domain/group-by';
 
 it('groups values by key, in order of first appearance', () => {
   const groups = groupBy(['bb', 'a', 'cc'], (text) => text.length);

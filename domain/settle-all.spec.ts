@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, it, vi } from 'vitest';
-import { settleAll } from '@/utils/settle-all';
+import { settleAll } from '@/domain/settle-all';
 
 it('resolves to the values in order', async () => {
   expect(await settleAll([setImmediate('first'), Promise.resolve(2)])).toEqual(['first', 2]);
