@@ -5,13 +5,10 @@ import { POSITION_SYMBOL_SIZE_PX, PositionSymbol } from '@/components/Map/Positi
 import { MARKER_Z_INDEXES, getPinAppearance } from '@/constants/map-style';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { getPlannedPoint, toPoint, type Point } from '@/domain/geo/point';
-import {
-  countSiteStatuses,
-  findRepresentativePin,
-  getAnchorPin,
-} from '@/domain/map/cluster-members';
+import { findRepresentativePin, getAnchorPin } from '@/domain/map/cluster-members';
 import type { Cluster } from '@/domain/map/cluster-pins';
 import type { MapPin } from '@/domain/map/map-pin';
+import { countSiteStatuses } from '@/domain/map/site-statuses';
 import type { Candidate } from '@/domain/records/candidate';
 import type { Site } from '@/domain/records/site';
 import type { MapMarker } from '@/services/device/map';

@@ -1,13 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { offsetPoint } from '@/domain/geo/point';
-import {
-  countSiteStatuses,
-  findExpansionRegion,
-  findRepresentativePin,
-} from '@/domain/map/cluster-members';
+import { findExpansionRegion, findRepresentativePin } from '@/domain/map/cluster-members';
 import { clusterPins } from '@/domain/map/cluster-pins';
 import { MAP_LAYERS } from '@/domain/map/map-pin';
 import { PinIndex } from '@/domain/map/pin-index';
+import { countSiteStatuses } from '@/domain/map/site-statuses';
 import { fitRegion, toViewport } from '@/domain/map/viewport';
 
 const ORIGIN = { lat: 39.7525, lng: -104.995 };

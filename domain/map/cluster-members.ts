@@ -3,7 +3,6 @@ import type { Region } from '@/domain/geo/region';
 import type { Cluster, PinRange } from '@/domain/map/cluster-pins';
 import type { MapPin } from '@/domain/map/map-pin';
 import { fitRegion, getZoom, toViewport, type Viewport } from '@/domain/map/viewport';
-import type { JobStatus } from '@/domain/records/job';
 
 /** Pins this close to their marker would still overlap at the highest zoom. */
 const SAME_SPOT_RADIUS_M = 4;
@@ -33,24 +32,6 @@ export function listClusterPins<Pin extends Point>(cluster: Cluster<Pin>): Pin[]
     }
   }
   return pins;
-}
-
-/** The sites of `cluster` by job status. */
-export function countSiteStatuses(cluster: Cluster<MapPin>): Partial<Record<JobStatus, number>> {
-  const counts: Partial<Record<JobStatus, number>> = {};
-  for (let range: PinRange<MapPin> | null = cluster.firstRange; range; range = range.next) {
-    for (let position = range.start; position < range.end; position += 1) {
-      const pin = range.index.getPin(position);
-      // A range holds the pins of one layer.
-      if (pin.layer !== 'site') {
-        break;
-      }
-      if (pin.variant) {
-        counts[pin.variant] = (counts[pin.variant] ?? 0) + 1;
-      }
-    }
-  }
-  return counts;
 }
 
 /** The region that spreads `cluster` out, or null if zooming cannot separate its pins. */

@@ -3,13 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { offsetPoint } from '@/domain/geo/point';
 import { listClusterPins } from '@/domain/map/cluster-members';
 import { MARKER_SPACING_PX, clusterPins } from '@/domain/map/cluster-pins';
-import {
-  fromMercatorX,
-  fromMercatorY,
-  toMercatorX,
-  toMercatorY,
-  wrapLng,
-} from '@/domain/map/mercator';
+import { fromMercator, toMercatorX, toMercatorY, wrapLng } from '@/domain/map/mercator';
 import { PinIndex } from '@/domain/map/pin-index';
 
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 150 };
@@ -23,7 +17,7 @@ function buildViewport({ lat, lng }, zoom) {
 /** The position of `point` in pixels from the centre of `viewport`. */
 function getPixelOffset({ lat, lng }, { x, y, worldSizePx }) {
   return {
-    x: (wrapLng(lng - fromMercatorX(x)) / 360) * worldSizePx,
+    x: (wrapLng(lng - fromMercator(x, y).lng) / 360) * worldSizePx,
     y: (toMercatorY(lat) - y) * worldSizePx,
   };
 }
@@ -51,10 +45,9 @@ const scenes = fc
   .map(({ layers, zoom, ...center }) => {
     const viewport = buildViewport(center, zoom);
     const layerPins = layers.map((offsets) =>
-      offsets.map(([x, y]) => ({
-        lng: fromMercatorX(viewport.x + x / viewport.worldSizePx),
-        lat: fromMercatorY(viewport.y + y / viewport.worldSizePx),
-      })),
+      offsets.map(([x, y]) =>
+        fromMercator(viewport.x + x / viewport.worldSizePx, viewport.y + y / viewport.worldSizePx),
+      ),
     );
     const clusters = clusterPins(
       layerPins.map((pins) => new PinIndex(pins)),

@@ -1,5 +1,5 @@
 import type { Point } from '@/domain/geo/point';
-import { fromMercatorX, fromMercatorY } from '@/domain/map/mercator';
+import { fromMercator } from '@/domain/map/mercator';
 import { MAX_LEVEL } from '@/domain/map/morton';
 import type { CellWindow, PinIndex } from '@/domain/map/pin-index';
 import type { Viewport } from '@/domain/map/viewport';
@@ -29,6 +29,8 @@ export type Cluster<Pin extends Point> = Point & {
 type Group<Pin extends Point> = {
   x: number;
   y: number;
+  /** The largest `y` of the groups placed so far. It ends a search at rows that are too far up. */
+  maxY: number;
   pinCount: number;
   anchorCount: number;
   /** The position of the anchors' index in `indexes`. */
@@ -95,6 +97,7 @@ function groupByCell<Pin extends Point>(
       cells[cellIndex] = {
         x: index.sumX(start, end) / pinCount + worldOffset,
         y: index.sumY(start, end) / pinCount,
+        maxY: Infinity,
         pinCount,
         anchorCount: pinCount,
         rank,
@@ -106,28 +109,19 @@ function groupByCell<Pin extends Point>(
   return cells;
 }
 
-type Placement<Pin extends Point> = {
-  /** A group that has been merged into a later one leaves null. */
-  readonly groups: (Group<Pin> | null)[];
-  /** The running maximum of `y` over `groups`. It ends a search at the rows that are too far up. */
-  readonly maxYs: number[];
-};
-
+/** Removes from `groups` and returns the last one that is within `minDistance` of `group`. */
 function takeOverlappingGroup<Pin extends Point>(
-  { groups, maxYs }: Placement<Pin>,
+  groups: Group<Pin>[],
   { x, y }: Group<Pin>,
   minDistance: number,
 ): Group<Pin> | null {
   for (let index = groups.length - 1; index >= 0; index -= 1) {
-    if ((maxYs[index] ?? 0) < y - minDistance) {
+    const other = groups[index];
+    if (!other || other.maxY < y - minDistance) {
       break;
     }
-    const other = groups[index];
-    if (
-      other &&
-      (other.x - x) * (other.x - x) + (other.y - y) * (other.y - y) < minDistance * minDistance
-    ) {
-      groups[index] = null;
+    if ((other.x - x) * (other.x - x) + (other.y - y) * (other.y - y) < minDistance * minDistance) {
+      groups.splice(index, 1);
       return other;
     }
   }
@@ -139,23 +133,23 @@ function mergeOverlaps<Pin extends Point>(
   cells: readonly (Group<Pin> | undefined)[],
   minDistance: number,
 ): Group<Pin>[] {
-  const placement: Placement<Pin> = { groups: [], maxYs: [] };
-  const { groups, maxYs } = placement;
+  const groups: Group<Pin>[] = [];
   let maxY = 0;
-  for (let group of cells) {
+  for (let cellIndex = 0; cellIndex < cells.length; cellIndex += 1) {
+    let group = cells[cellIndex];
     if (group) {
       // A merge moves the centroid, which can then overlap another group.
-      let other = takeOverlappingGroup(placement, group, minDistance);
+      let other = takeOverlappingGroup(groups, group, minDistance);
       while (other) {
         group = mergeGroups(other, group);
-        other = takeOverlappingGroup(placement, group, minDistance);
+        other = takeOverlappingGroup(groups, group, minDistance);
       }
       maxY = Math.max(maxY, group.y);
+      group.maxY = maxY;
       groups.push(group);
-      maxYs.push(maxY);
     }
   }
-  return groups.filter((group) => group !== null);
+  return groups;
 }
 
 /**
@@ -168,12 +162,9 @@ export function clusterPins<Pin extends Point>(
 ): Cluster<Pin>[] {
   const cells = groupByCell(indexes, getCellWindow(viewport));
   return mergeOverlaps(cells, MARKER_SPACING_PX / viewport.worldSizePx).map(
-    ({ x, y, pinCount, anchorCount, firstRange }) => ({
-      lat: fromMercatorY(y),
-      lng: fromMercatorX(x),
-      pinCount,
-      anchorCount,
-      firstRange,
-    }),
+    ({ x, y, pinCount, anchorCount, firstRange }) => {
+      const { lat, lng } = fromMercator(x, y);
+      return { lat, lng, pinCount, anchorCount, firstRange };
+    },
   );
 }

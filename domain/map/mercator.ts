@@ -1,4 +1,4 @@
-import { toDegrees, toRadians } from '@/domain/geo/point';
+import { toRadians, type Point } from '@/domain/geo/point';
 
 // Web Mercator coordinates run from 0 to 1: x eastward from the antimeridian, y southward.
 
@@ -18,10 +18,9 @@ export function toMercatorY(lat: number): number {
   return 0.5 - Math.log((1 + sine) / (1 - sine)) / (4 * Math.PI);
 }
 
-export function fromMercatorX(x: number): number {
-  return wrapLng((x - 0.5) * 360);
-}
-
-export function fromMercatorY(y: number): number {
-  return toDegrees(2 * Math.atan(Math.exp(Math.PI * (1 - 2 * y)))) - 90;
+export function fromMercator(x: number, y: number): Point {
+  return {
+    lat: (360 / Math.PI) * Math.atan(Math.exp(Math.PI * (1 - 2 * y))) - 90,
+    lng: (x - Math.floor(x) - 0.5) * 360,
+  };
 }

@@ -1,6 +1,7 @@
 import type { Point } from '@/domain/geo/point';
 import { toMercatorX, toMercatorY } from '@/domain/map/mercator';
 import { MAX_LEVEL, sortByMortonCode, toGridCoordinate } from '@/domain/map/morton';
+import { buildSplitTree, type SplitTree } from '@/domain/map/split-tree';
 
 /** An inclusive rectangle of the grid that has `2 ** level` cells a side. */
 export type CellWindow = {
@@ -27,21 +28,6 @@ function buildAxis(coordinates: Float64Array, order: Uint32Array): [Int32Array, 
   return [gridCoordinates, prefixSums];
 }
 
-/** Binary search in `[start, end)`, where the values without `bit` precede those with it. */
-function findFirstWithBit(values: Int32Array, bit: number, start: number, end: number): number {
-  let low = start;
-  let high = end;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (((values[middle] ?? 0) & bit) === 0) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
-
 /**
  * Pins in Morton order. The pins of any quadtree cell are then one range `[start, end)`, whose
  * count and centroid take constant time.
@@ -52,6 +38,7 @@ export class PinIndex<Pin extends Point> {
   private readonly rows: Int32Array;
   private readonly xPrefixSums: Float64Array;
   private readonly yPrefixSums: Float64Array;
+  private readonly splitTree: SplitTree;
 
   constructor(readonly pins: readonly Pin[]) {
     const xs = new Float64Array(pins.length);
@@ -63,6 +50,7 @@ export class PinIndex<Pin extends Point> {
     this.order = sortByMortonCode(xs, ys);
     [this.columns, this.xPrefixSums] = buildAxis(xs, this.order);
     [this.rows, this.yPrefixSums] = buildAxis(ys, this.order);
+    this.splitTree = buildSplitTree(this.columns, this.rows);
   }
 
   sumX(start: number, end: number): number {
@@ -83,44 +71,48 @@ export class PinIndex<Pin extends Point> {
   }
 
   /** Calls `visit` for each cell of `window` that holds pins. */
-  visitCells(
-    { level, minColumn, maxColumn, minRow, maxRow }: CellWindow,
-    visit: CellVisitor,
-  ): void {
-    const { columns, rows } = this;
-    const cellShift = MAX_LEVEL - level;
+  visitCells(window: CellWindow, visit: CellVisitor): void {
+    const { level, minColumn, maxColumn } = window;
+    // Columns outside the grid belong to the copies of the world across the antimeridian.
+    for (let world = minColumn >> level; world <= maxColumn >> level; world += 1) {
+      this.visitWorld(window, world << level, visit);
+    }
+  }
 
-    function visitRange(start: number, end: number, columnOffset: number): void {
+  private visitWorld(window: CellWindow, columnOffset: number, visit: CellVisitor): void {
+    const { level, minColumn, maxColumn, minRow, maxRow } = window;
+    const { columns, rows } = this;
+    const { rootSplit, leftSplits, rightSplits } = this.splitTree;
+    const cellShift = MAX_LEVEL - level;
+    // The end of each second half that is still to be visited.
+    const pendingEnds: number[] = [];
+    let start = 0;
+    let split = rootSplit;
+    let end = columns.length;
+    while (start < end) {
       const column = ((columns[start] ?? 0) >> cellShift) + columnOffset;
       const row = (rows[start] ?? 0) >> cellShift;
       const columnDifference = column ^ (((columns[end - 1] ?? 0) >> cellShift) + columnOffset);
       const rowDifference = row ^ ((rows[end - 1] ?? 0) >> cellShift);
-      // The smallest quadtree node that holds the range is `2 ** height` cells a side.
-      const height = 32 - Math.clz32(columnDifference | rowDifference);
-      if (
-        column >> height < minColumn >> height ||
-        column >> height > maxColumn >> height ||
-        row >> height < minRow >> height ||
-        row >> height > maxRow >> height
-      ) {
-        return;
+      // The smallest quadtree node that holds the range is `mask + 1` cells a side.
+      const mask = 0x7fffffff >> (Math.clz32(columnDifference | rowDifference) - 1);
+      const overlapsWindow =
+        (column | mask) >= minColumn &&
+        (column & ~mask) <= maxColumn &&
+        (row | mask) >= minRow &&
+        (row & ~mask) <= maxRow;
+      if (overlapsWindow && mask > 0) {
+        pendingEnds.push(end);
+        end = split;
+        split = leftSplits[split] ?? 0;
+        continue;
       }
-      if (height === 0) {
+      if (overlapsWindow) {
         visit(column, row, start, end);
-        return;
       }
-      // Morton order splits a node by row first, then by column.
-      const coordinates = rowDifference >> (height - 1) === 1 ? rows : columns;
-      const middle = findFirstWithBit(coordinates, 1 << (cellShift + height - 1), start, end);
-      visitRange(start, middle, columnOffset);
-      visitRange(middle, end, columnOffset);
-    }
-
-    // Columns outside the grid belong to the copies of the world across the antimeridian.
-    for (let world = minColumn >> level; world <= maxColumn >> level; world += 1) {
-      if (columns.length > 0) {
-        visitRange(0, columns.length, world << level);
-      }
+      start = end;
+      split = rightSplits[start] ?? 0;
+      end = pendingEnds.pop() ?? start;
     }
   }
 }
