@@ -1,6 +1,6 @@
 import type { RuleContext } from '@/domain/rules/rule';
 import { RuleError } from '@/domain/rules/rule-error';
-import { applyItem, prepareItem, type PreparedItem } from '@/domain/sync/apply-item';
+import { applyItem, type PreparedItem } from '@/domain/sync/apply-item';
 import type { PushItem } from '@/domain/sync/protocol';
 
 type GroupFailure = { readonly item: PushItem; readonly error: RuleError };

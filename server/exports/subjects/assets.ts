@@ -19,9 +19,23 @@ import {
   type SelectedSite,
 } from '@/server/exports/subjects/sites';
 
-type AssetRow = Asset & {
+// Only what is exported, because decoding a column costs more than writing it.
+const {
+  orgId,
+  createdAt,
+  createdBy,
+  siteId,
+  serialKey,
+  replacedById,
+  replacesId,
+  ...ASSET_SELECTION
+} = getRecordColumns(assets);
+const { ssid, mac, band, channel, signalDbm, downMbps, upMbps } = wifiDetails;
+const WIFI_SELECTION = { ssid, mac, band, channel, signalDbm, downMbps, upMbps };
+
+type AssetRow = Pick<Asset, keyof typeof ASSET_SELECTION> & {
   readonly site: SelectedSite;
-  readonly wifi: WifiDetail | null;
+  readonly wifi: Pick<WifiDetail, keyof typeof WIFI_SELECTION> | null;
   readonly replacedBySerial: string | null;
 };
 
@@ -67,9 +81,9 @@ export async function openAssetTable(database: Database, scope: ExportScope): Pr
     loadRows: (transaction, ids) =>
       transaction
         .select({
-          ...getRecordColumns(assets),
+          ...ASSET_SELECTION,
           site: SITE_SELECTION,
-          wifi: getRecordColumns(wifiDetails),
+          wifi: WIFI_SELECTION,
           replacedBySerial: replacements.serial,
         })
         .from(assets)
