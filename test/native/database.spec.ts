@@ -1,7 +1,7 @@
-import { readDatabaseBytes, sqliteState } from '@/test/native/support/native-sqlite';
 import { Directory, File, Paths } from 'expo-file-system';
 import { nativeDatabase } from '@/services/device/native/database';
 import { resetFileSystem } from '@/test/native/support/file-system';
+import { readDatabaseBytes, sqliteState } from '@/test/native/support/native-sqlite';
 
 const NAME = 'user.db';
 const KEY = 'ab'.repeat(32);
@@ -23,7 +23,12 @@ function listFileNames() {
 
 beforeEach(() => {
   resetFileSystem();
-  Object.assign(sqliteState, { hasSqlCipher: true, isKeyIgnored: false, openConnectionCount: 0 });
+  Object.assign(sqliteState, {
+    hasSqlCipher: true,
+    isKeyIgnored: false,
+    openConnectionCount: 0,
+    openStatementCount: 0,
+  });
 });
 
 describe('open', () => {
@@ -72,6 +77,30 @@ describe('open', () => {
     await expect(
       connection.execute('INSERT INTO site (name) VALUES (?)', ['Elm Street']),
     ).rejects.toThrow('UNIQUE');
+    expect(sqliteState.openStatementCount).toBe(0);
+  });
+});
+
+describe('a repeated query', () => {
+  const SELECT_HEIGHT = 'select height from site where name = ?';
+
+  async function openAndQuery() {
+    await createDatabase();
+    const connection = await nativeDatabase.open(NAME, KEY);
+    await connection.execute(SELECT_HEIGHT, ['Oak Street']);
+    return connection;
+  }
+
+  it('reuses its prepared statement', async () => {
+    const connection = await openAndQuery();
+    expect(await connection.execute(SELECT_HEIGHT, ['Elm Street'])).toEqual([[7.5]]);
+    expect(sqliteState.openStatementCount).toBe(1);
+  });
+
+  it('leaves no statement open after concurrent runs and a close', async () => {
+    const connection = await openAndQuery();
+    await Promise.all(['A', 'B'].map((name) => connection.execute(SELECT_HEIGHT, [name])));
+    await connection.close();
     expect(sqliteState.openStatementCount).toBe(0);
   });
 });

@@ -1,19 +1,42 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
+import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from '@/services/device/database';
 
+const MAX_IDLE_STATEMENT_COUNT = 200;
+
+/** Queries stay prepared, because preparing and finalizing are each a round trip to native code. */
 export function createSqlConnection(database: SQLiteDatabase): SqlConnection {
+  const idleStatements = new Map<string, SQLiteStatement>();
+
+  function canKeepStatement(sql: string): boolean {
+    const hasRoom = idleStatements.size < MAX_IDLE_STATEMENT_COUNT && !idleStatements.has(sql);
+    return hasRoom && sql.startsWith('select');
+  }
+
   return {
     async execute(sql, params = []) {
-      const statement = await database.prepareAsync(sql);
+      const idleStatement = idleStatements.get(sql);
+      idleStatements.delete(sql);
+      const statement = idleStatement ?? (await database.prepareAsync(sql));
       try {
         const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>([
           ...params,
         ]);
-        return await result.getAllAsync();
+        const rows = await result.getAllAsync();
+        if (canKeepStatement(sql)) {
+          idleStatements.set(sql, statement);
+        }
+        return rows;
       } finally {
-        await statement.finalizeAsync();
+        if (idleStatements.get(sql) !== statement) {
+          await statement.finalizeAsync();
+        }
       }
     },
-    close: () => database.closeAsync(),
+    async close() {
+      for (const statement of idleStatements.values()) {
+        await statement.finalizeAsync();
+      }
+      await database.closeAsync();
+    },
   };
 }
