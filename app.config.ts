@@ -1,11 +1,11 @@
 // Lets this file and its plugins import TypeScript modules.
 import 'tsx/cjs';
-import type { ExpoConfig } from 'expo/config';
 import { BRAND_COLORS } from './constants/logo';
 import { version } from './package.json';
 import { readBuildSettings } from './plugins/build-settings';
 import { USAGE_DESCRIPTIONS } from './plugins/usage-descriptions';
 import type { AppSettings } from './services/device/native/app-settings';
+import type { ExpoConfig } from 'expo/config';
 
 /** The project template or a library's manifest declares each of these, and the app uses none. */
 const UNUSED_ANDROID_PERMISSIONS = [
@@ -36,6 +36,7 @@ export default function createConfig(): ExpoConfig {
     userInterfaceStyle: 'automatic',
     primaryColor: BRAND_COLORS.darkBlue,
     icon: './assets/images/icon.png',
+    experiments: { reactCompiler: true },
     locales: { en: { ios: USAGE_DESCRIPTIONS.en }, es: { ios: USAGE_DESCRIPTIONS.es } },
     ios: {
       bundleIdentifier: settings.IOS_BUNDLE_ID,

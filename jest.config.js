@@ -10,6 +10,28 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
 ];
 
+function createTransform(platform, isNodeModule) {
+  const caller = {
+    name: 'metro',
+    bundler: 'metro',
+    platform,
+    isNodeModule,
+    supportsReactCompiler: true,
+  };
+  return [
+    'babel-jest',
+    {
+      caller,
+      presets: ['babel-preset-expo'],
+      // Metro implements import() and require.context() itself. Jest needs both rewritten.
+      plugins: [
+        '@babel/plugin-transform-dynamic-import',
+        './test/native/support/require-context-plugin.js',
+      ],
+    },
+  ];
+}
+
 function createProject(platform, testMatch) {
   return {
     displayName: platform,
@@ -20,18 +42,8 @@ function createProject(platform, testMatch) {
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/native/support/jest-setup.ts'],
     transform: {
-      [SOURCE_PATTERN]: [
-        'babel-jest',
-        {
-          caller: { name: 'metro', bundler: 'metro', platform },
-          presets: ['babel-preset-expo'],
-          // Metro implements import() and require.context() itself. Jest needs both rewritten.
-          plugins: [
-            '@babel/plugin-transform-dynamic-import',
-            './test/native/support/require-context-plugin.js',
-          ],
-        },
-      ],
+      [`/node_modules/.*${SOURCE_PATTERN}`]: createTransform(platform, true),
+      [SOURCE_PATTERN]: createTransform(platform, false),
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

@@ -31,10 +31,9 @@ export function useAction(action: Action): ActionState {
         console.error(error);
       }
       showErrorToast(describeError(error));
-    } finally {
-      isRunningRef.current = false;
-      setIsRunning(false);
     }
+    isRunningRef.current = false;
+    setIsRunning(false);
   }
 
   return { runAction: () => void runAction(), isRunning };

@@ -18,7 +18,7 @@ type DateFormat = {
   readonly formatShortDate: (date: string) => string;
   readonly formatDateTime: (instant: string) => string;
   readonly formatTime: (instant: string) => string;
-  readonly formatTimeAgo: (instant: string) => string;
+  readonly formatTimeAgo: (instant: string, now: string) => string;
 };
 
 export function useDateFormat(): DateFormat {
@@ -35,8 +35,7 @@ export function useDateFormat(): DateFormat {
     return format(instant, 'p', { locale });
   }
 
-  function formatTimeAgo(instant: string): string {
-    const now = store.getNow();
+  function formatTimeAgo(instant: string, now: string): string {
     return Date.parse(now) - Date.parse(instant) < MINUTE_MS
       ? t('justNow')
       : formatDistanceStrict(instant, now, { locale, addSuffix: true });

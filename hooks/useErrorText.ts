@@ -1,4 +1,5 @@
-import { useTranslation } from 'react-i18next';
+import { use } from 'react';
+import { I18nContext } from 'react-i18next';
 import type { Problem } from '@/domain/problems';
 import { RuleError } from '@/domain/rules/rule-error';
 import { ApiError } from '@/services/api/api-error';
@@ -20,10 +21,11 @@ type ErrorText = {
 
 /** Puts rule problems and thrown errors into the user's words. */
 export function useErrorText(): ErrorText {
-  const { t } = useTranslation(['common', 'rules']);
+  // Every control calls this hook, and `useTranslation` copies the i18n instance on each mount.
+  const { i18n } = use(I18nContext);
 
   function describeProblems(problems: readonly Problem[]): string {
-    const messages = problems.map(({ code, params }) => t(`rules:${code}`, { ...params }));
+    const messages = problems.map(({ code, params }) => i18n.t(`rules:${code}`, { ...params }));
     return [...new Set(messages)].join(' ');
   }
 
@@ -32,12 +34,12 @@ export function useErrorText(): ErrorText {
       return describeProblems(error.problems);
     }
     if (!(error instanceof ApiError)) {
-      return t('errors.unexpected');
+      return i18n.t('errors.unexpected');
     }
     if (error.kind === 'unreachable') {
-      return t('errors.unreachable');
+      return i18n.t('errors.unreachable');
     }
-    return t(`errors.${DESCRIBED_API_CODES.find((code) => code === error.code) ?? 'server'}`);
+    return i18n.t(`errors.${DESCRIBED_API_CODES.find((code) => code === error.code) ?? 'server'}`);
   }
 
   return { describeProblems, describeError };

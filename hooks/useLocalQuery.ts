@@ -1,6 +1,7 @@
 import {
   keepPreviousData,
   useQuery,
+  type FetchQueryOptions,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -8,32 +9,38 @@ import { useSession } from '@/hooks/useSession';
 import type { ChangeTopic, Db } from '@/services/database/local-database';
 import type { LocalQueryMeta } from '@/store/query-client';
 
-type LocalQueryOptions<Data> = {
+export type LocalQuery<Data> = {
   /** Must include every value that `query` uses. */
   readonly key: QueryKey;
   /** The query is refetched when any of these changes. */
   readonly entities: readonly ChangeTopic[];
   /** Must not resolve to undefined. */
   readonly query: (db: Db) => PromiseLike<Data>;
+};
+
+type LocalQueryOptions<Data> = LocalQuery<Data> & {
   readonly enabled?: boolean;
   /** Keeps showing the previous key's data while the new key loads. */
   readonly keepPrevious?: boolean;
 };
 
-export function useLocalQuery<Data>({
-  key,
-  entities,
-  query,
-  enabled,
-  keepPrevious,
-}: LocalQueryOptions<Data>): UseQueryResult<Data> {
-  const { store } = useSession();
-  return useQuery({
+export function buildFetchOptions<Data>(
+  db: Db,
+  { key, entities, query }: LocalQuery<Data>,
+): FetchQueryOptions<Data> {
+  return {
     queryKey: key,
-    queryFn: async (): Promise<Data> => query(store.db),
+    queryFn: async (): Promise<Data> => query(db),
     meta: { topics: entities } satisfies LocalQueryMeta,
     staleTime: Infinity,
-    enabled,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  };
+}
+
+export function useLocalQuery<Data>(options: LocalQueryOptions<Data>): UseQueryResult<Data> {
+  const { store } = useSession();
+  return useQuery({
+    enabled: options.enabled,
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+    ...buildFetchOptions(store.db, options),
   });
 }

@@ -46,7 +46,7 @@ export function SerialField({
     applyLabel(label);
     const knownAsset = await findAssetByLabel(store.db, label);
     if (knownAsset && knownAsset.id !== assetId) {
-      openAsset(knownAsset.id);
+      await openAsset(knownAsset.id);
     }
   }
 

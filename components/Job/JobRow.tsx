@@ -1,13 +1,13 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DueDateMark } from '@/components/Job/DueDateMark';
 import { ListRow } from '@/components/List/ListRow';
 import { Avatar } from '@/components/Status/Avatar';
 import { JobStatusPill } from '@/components/Status/JobStatusPill';
 import { JOB_TYPE_ICONS } from '@/constants/appearances';
+import { useOpenSite } from '@/hooks/sites/useOpenSite';
 import { useSession } from '@/hooks/useSession';
 import type { JobListItem } from '@/services/queries/jobs';
-import { DueDateMark } from '@/components/Job/DueDateMark';
 
 type JobRowProps = {
   readonly item: JobListItem;
@@ -21,6 +21,7 @@ export function JobRow({ item, onPress, children }: JobRowProps): ReactElement {
   const { job, siteName, siteCode, assigneeName } = item;
   const { t } = useTranslation(['jobs', 'labels']);
   const { user } = useSession();
+  const openSite = useOpenSite();
   const details = [
     siteCode,
     t(`labels:jobType.${job.type}`),
@@ -31,7 +32,7 @@ export function JobRow({ item, onPress, children }: JobRowProps): ReactElement {
       leading={<Avatar icon={JOB_TYPE_ICONS[job.type]} />}
       title={siteName ?? t('siteNotSynced')}
       subtitle={details.filter(Boolean).join(' · ')}
-      onPress={onPress ?? (() => router.navigate(`/site/${job.siteId}?jobId=${job.id}`))}
+      onPress={onPress ?? (() => openSite(job.siteId, job.id))}
     >
       <JobStatusPill status={job.status} />
       <DueDateMark job={job} />

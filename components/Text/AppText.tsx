@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useTextColorStyles } from '@/components/Text/text-color-styles';
 import { MAX_FONT_SCALES, TEXT_STYLES, type ColorName, type TextVariant } from '@/constants/theme';
-import { useColors } from '@/hooks/theme/useColors';
 
 type AppTextProps = TextProps & { readonly variant?: TextVariant; readonly color?: ColorName };
 
@@ -11,12 +11,14 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useTextColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES.content}
       {...props}
-      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+      style={[styles[variant], colorStyles[color], style]}
     />
   );
 }
+
+const styles = StyleSheet.create(TEXT_STYLES);

@@ -10,7 +10,7 @@ export function useOpenScannedAsset(context: WorkContext): LabelHandler {
   return async (label) => {
     const asset = await findAssetByLabel(store.db, label);
     if (asset) {
-      openAsset(asset.id);
+      await openAsset(asset.id);
     } else if (label.serial) {
       openNewAsset(label);
     } else {

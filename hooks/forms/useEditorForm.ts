@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   useSchemaForm,
@@ -18,7 +18,8 @@ export function useEditorForm<Values extends FieldValues, Output>(
 ): SchemaForm<Values, Output> {
   const { t } = useTranslation();
   const form = useSchemaForm(options);
-  const { isDirty } = form.formState;
+  // React Compiler would memoize `form.formState` with its first values.
+  const { isDirty } = useFormState({ control: form.control });
   const isSavingRef = useRef(false);
 
   useUnsavedChangesGuard(isDirty, () => isSavingRef.current);

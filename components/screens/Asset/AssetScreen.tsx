@@ -6,6 +6,7 @@ import { ButtonRow } from '@/components/Button/ButtonRow';
 import { Card } from '@/components/Card/Card';
 import { Section } from '@/components/Card/Section';
 import { HistorySection } from '@/components/History/HistorySection';
+import { DeferredContent } from '@/components/Layout/DeferredContent';
 import { QueryScreen } from '@/components/Layout/QueryScreen';
 import { ScrollScreen } from '@/components/Layout/ScrollScreen';
 import { PhotoGrid } from '@/components/Photo/PhotoGrid';
@@ -61,18 +62,20 @@ function AssetDetail({
       />
       <LinkedAssetSection title={t('detail.replaces')} assetId={asset.replacesId} jobId={jobId} />
       <AssetLocationSection asset={asset} />
-      <AssetWifiSection asset={asset} jobId={jobId} />
-      <Section title={t('field.photos')}>
-        <Card>
-          <PhotoGrid
-            parent={{ parentType: 'asset', parentId: asset.id }}
-            category="equipment"
-            isEditable={isEditable}
-          />
-        </Card>
-      </Section>
-      <AssetActionRows asset={asset} jobId={jobId} />
-      <HistorySection record={asset} />
+      <DeferredContent>
+        <AssetWifiSection asset={asset} jobId={jobId} />
+        <Section title={t('field.photos')}>
+          <Card>
+            <PhotoGrid
+              parent={{ parentType: 'asset', parentId: asset.id }}
+              category="equipment"
+              isEditable={isEditable}
+            />
+          </Card>
+        </Section>
+        <AssetActionRows asset={asset} jobId={jobId} />
+        <HistorySection record={asset} />
+      </DeferredContent>
     </ScrollScreen>
   );
 }

@@ -33,7 +33,7 @@ function NewAssetSequence({ jobId, ...initialFields }: NewAssetParams): ReactEle
       fields: { siteId, type, make, model, ...(!knownAsset && label) },
     });
     if (knownAsset) {
-      openAsset(knownAsset.id);
+      await openAsset(knownAsset.id);
     }
   }
 

@@ -28,9 +28,9 @@ export function AuditOptionsSheet({
     onClose();
   }
 
-  function showAsset(): void {
+  function showAsset(): Promise<void> {
     onClose();
-    openAsset(asset.id);
+    return openAsset(asset.id);
   }
 
   return (

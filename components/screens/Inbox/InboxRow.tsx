@@ -3,18 +3,18 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { IconButton } from '@/components/Button/IconButton';
 import { Touchable } from '@/components/Button/Touchable';
+import { useRowStyles } from '@/components/Card/row-styles';
 import { Avatar } from '@/components/Status/Avatar';
 import { AppText } from '@/components/Text/AppText';
-import { IconButton } from '@/components/Button/IconButton';
 import { JOB_STATUS_APPEARANCES } from '@/constants/appearances';
 import type { IconName } from '@/constants/icon-name';
 import { FIXED_COLORS, RADII, SPACING } from '@/constants/theme';
-import { useRowStyles } from '@/components/Card/row-styles';
 import { createStyles } from '@/hooks/theme/createStyles';
 import { useAction } from '@/hooks/useAction';
-import { useDateFormat } from '@/hooks/useDateFormat';
 import { useSession } from '@/hooks/useSession';
+import { useTimeAgo } from '@/hooks/useTimeAgo';
 import { markNotificationRead } from '@/services/notifications/mark-read';
 import { findNotificationRoute, type InboxItem } from '@/services/queries/notifications';
 
@@ -42,8 +42,8 @@ export function InboxRow({ item }: { readonly item: InboxItem }): ReactElement {
   const rowStyles = useRowStyles();
   const router = useRouter();
   const { store } = useSession();
-  const { formatTimeAgo } = useDateFormat();
   const { notification, siteName, jobType } = item;
+  const timeAgo = useTimeAgo(notification.createdAt);
   const { id, kind, refId, read: isRead } = notification;
   const { icon, title } = getHeading(item, t);
   const subject =
@@ -78,7 +78,7 @@ export function InboxRow({ item }: { readonly item: InboxItem }): ReactElement {
             </AppText>
           )}
           <AppText variant="caption" color="secondary">
-            {formatTimeAgo(notification.createdAt)}
+            {timeAgo}
           </AppText>
         </View>
       </Touchable>

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountCard } from '@/components/Card/CountCard';
 import { WrapRow } from '@/components/Layout/WrapRow';
+import type { JobViewProps } from '@/components/screens/Jobs/job-view-props';
 import type { ColorName } from '@/constants/theme';
 import { DEFAULT_JOB_VIEW, type JobView } from '@/domain/jobs/job-view';
 import { isOfficeRole } from '@/domain/records/user';
 import type { JobCounts } from '@/hooks/jobs/useJobCounts';
 import { useSession } from '@/hooks/useSession';
-import type { JobViewProps } from '@/components/screens/Jobs/job-view-props';
 
 const CARDS = {
   open: { color: 'ink', view: DEFAULT_JOB_VIEW },
@@ -17,26 +17,33 @@ const CARDS = {
   submitted: { color: 'accent', view: { ...DEFAULT_JOB_VIEW, group: 'submitted' } },
 } satisfies Record<string, { color: ColorName; view: JobView }>;
 
-export function JobCountCards({
+type JobCountProps = JobViewProps & { readonly counts: JobCounts };
+
+function JobCountCard({
+  name,
   counts,
   view,
   onChange,
-}: JobViewProps & { readonly counts: JobCounts }): ReactElement {
+}: JobCountProps & { readonly name: keyof typeof CARDS }): ReactElement {
   const { t } = useTranslation('jobs');
+  return (
+    <CountCard
+      label={t(`counts.${name}`)}
+      count={counts[name]}
+      color={CARDS[name].color}
+      isSelected={isEqual(view, CARDS[name].view)}
+      onPress={() => onChange(CARDS[name].view)}
+    />
+  );
+}
+
+export function JobCountCards(props: JobCountProps): ReactElement {
   const isOffice = isOfficeRole(useSession().user.role);
-  const cardNames = ['open', 'overdue', isOffice ? 'submitted' : 'returned'] as const;
   return (
     <WrapRow>
-      {cardNames.map((name) => (
-        <CountCard
-          key={name}
-          label={t(`counts.${name}`)}
-          count={counts[name]}
-          color={CARDS[name].color}
-          isSelected={isEqual(view, CARDS[name].view)}
-          onPress={() => onChange(CARDS[name].view)}
-        />
-      ))}
+      <JobCountCard {...props} name="open" />
+      <JobCountCard {...props} name="overdue" />
+      <JobCountCard {...props} name={isOffice ? 'submitted' : 'returned'} />
     </WrapRow>
   );
 }

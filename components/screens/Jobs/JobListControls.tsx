@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/Button/IconButton';
 import { SearchField } from '@/components/List/SearchField';
 import { SegmentedControl } from '@/components/List/SegmentedControl';
-import { SPACING } from '@/constants/theme';
-import { countActiveFilters, selectStatusGroup, STATUS_GROUPS } from '@/domain/jobs/job-view';
 import type { JobViewProps } from '@/components/screens/Jobs/job-view-props';
 import { JobFilterSheet } from '@/components/screens/Jobs/JobFilterSheet';
+import { SPACING } from '@/constants/theme';
+import { countActiveFilters, selectStatusGroup, STATUS_GROUPS } from '@/domain/jobs/job-view';
 
 export function JobListControls({ view, onChange }: JobViewProps): ReactElement {
   const { t } = useTranslation('jobs');
@@ -20,7 +20,7 @@ export function JobListControls({ view, onChange }: JobViewProps): ReactElement 
           <SearchField
             label={t('search')}
             value={view.search}
-            onChange={(search) => onChange({ ...view, search })}
+            onChange={(search) => onChange((current) => ({ ...current, search }))}
           />
         </View>
         <IconButton
@@ -34,7 +34,7 @@ export function JobListControls({ view, onChange }: JobViewProps): ReactElement 
       <SegmentedControl
         segments={STATUS_GROUPS.map((value) => ({ value, label: t(`groups.${value}`) }))}
         value={view.group}
-        onChange={(group) => onChange(selectStatusGroup(view, group))}
+        onChange={(group) => onChange((current) => selectStatusGroup(current, group))}
       />
       {isSheetOpen && (
         <JobFilterSheet view={view} onChange={onChange} onClose={() => setIsSheetOpen(false)} />

@@ -8,9 +8,8 @@ import { Icon } from '@/components/Text/Icon';
 import type { IconName } from '@/constants/icon-name';
 import { MAX_FONT_SCALES, SPACING, TOUCH_TARGET, type ColorName } from '@/constants/theme';
 import { useConflicts } from '@/hooks/history/useConflicts';
-import { useClock } from '@/hooks/useClock';
-import { useDateFormat } from '@/hooks/useDateFormat';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useTimeAgo } from '@/hooks/useTimeAgo';
 import type { SyncStatus } from '@/services/sync/sync-status';
 
 const APPEARANCES = {
@@ -43,10 +42,8 @@ export function SyncBadge(): ReactElement {
   const status = useSyncStatus();
   const { pendingCount, lastSyncAt } = status;
   const attentionCount = status.attentionCount + useConflicts().conflicts.length;
-  const { formatTimeAgo } = useDateFormat();
-  const lastSyncText = useClock(() =>
-    lastSyncAt ? t('sync.lastSync', { time: formatTimeAgo(lastSyncAt) }) : t('sync.never'),
-  );
+  const timeAgo = useTimeAgo(lastSyncAt);
+  const lastSyncText = lastSyncAt ? t('sync.lastSync', { time: timeAgo }) : t('sync.never');
   const state = selectBadgeState(status, attentionCount);
   const { icon, color } = APPEARANCES[state];
   return (

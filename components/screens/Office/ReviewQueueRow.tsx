@@ -7,13 +7,13 @@ import { StatusPill } from '@/components/Status/StatusPill';
 import { AppText } from '@/components/Text/AppText';
 import { JOB_TYPE_ICONS } from '@/constants/appearances';
 import { useJobRowText } from '@/hooks/office/useJobRowText';
-import { useDateFormat } from '@/hooks/useDateFormat';
+import { useTimeAgo } from '@/hooks/useTimeAgo';
 import type { ReviewQueueItem } from '@/services/queries/review-queue';
 
 export function ReviewQueueRow({ item }: { readonly item: ReviewQueueItem }): ReactElement {
   const { job, flagCount } = item;
   const { t } = useTranslation('office');
-  const { formatTimeAgo } = useDateFormat();
+  const timeAgo = useTimeAgo(job.submittedAt);
   const getRowText = useJobRowText();
   return (
     <ListRow
@@ -26,7 +26,7 @@ export function ReviewQueueRow({ item }: { readonly item: ReviewQueueItem }): Re
       )}
       {job.submittedAt !== null && (
         <AppText variant="caption" color="secondary">
-          {t('queue.submitted', { time: formatTimeAgo(job.submittedAt) })}
+          {t('queue.submitted', { time: timeAgo })}
         </AppText>
       )}
     </ListRow>
