@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { tagRecord, type EntityRecord, type TaggedRecord } from '@/domain/records/entities';
 import type { EntityName } from '@/domain/records/entity-name';
 import type { LookupField, RecordSource } from '@/domain/sync/record-source';
-import { isAnyOf, toJsonTable } from '@/services/database/json-sql';
+import { isAnyOf } from '@/services/database/json-sql';
 import type { Db, Transaction } from '@/services/database/local-database';
 import { RECORD_TABLES } from '@/services/database/record-tables';
 
@@ -41,22 +41,29 @@ export function createRecordSource(db: Db): RecordSource {
   };
 }
 
-/** Inserts or replaces `records`. Only a pull passes `generation`. */
+/** Inserts or replaces the records of the JSON array `json`. Only a pull passes `generation`. */
+export async function putSerializedRecords(
+  transaction: Transaction,
+  entity: EntityName,
+  json: string,
+  generation = 0,
+): Promise<void> {
+  await transaction.db.run(sql`
+    insert into ${RECORD_TABLES[entity]} (id, generation, data)
+    select value ->> 'id', ${generation}, value from json_each(${json}) where true
+    on conflict (id) do update
+    set data = excluded.data, generation = max(generation, excluded.generation)`);
+  transaction.markChanged(entity);
+}
+
 export async function putRecords(
   transaction: Transaction,
   entity: EntityName,
   records: readonly EntityRecord[],
-  generation = 0,
 ): Promise<void> {
-  if (records.length === 0) {
-    return;
+  if (records.length > 0) {
+    await putSerializedRecords(transaction, entity, JSON.stringify(records));
   }
-  await transaction.db.run(sql`
-    insert into ${RECORD_TABLES[entity]} (id, generation, data)
-    select value ->> 'id', ${generation}, value from ${toJsonTable(records)} where true
-    on conflict (id) do update
-    set data = excluded.data, generation = max(generation, excluded.generation)`);
-  transaction.markChanged(entity);
 }
 
 export async function deleteRecords(

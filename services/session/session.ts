@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 import type { User } from '@/domain/records/user';
 import { createAuthenticatedClient, type SignOutReason } from '@/services/api/authenticated-client';
 import type { LocalDatabase } from '@/services/database/local-database';
-import { findRecord, putRecords } from '@/services/database/records';
+import { findRecord, putSerializedRecords } from '@/services/database/records';
 import type { DeviceServices } from '@/services/device/device-services';
 import { PhotoLibrary } from '@/services/photos/photo-library';
 import { writeCredentials, type Credentials } from '@/services/session/credentials';
@@ -47,8 +47,8 @@ async function startSession(database: LocalDatabase, options: SessionOptions): P
   const { generation, lastSyncAt, clock: clockState } = await readCheckpoint(database.db);
   if (loginUser) {
     await database.runTransaction(async (transaction) => {
-      await putRecords(transaction, 'user', [loginUser], generation);
-      await restoreOverlay(transaction, 'user', [loginUser]);
+      await putSerializedRecords(transaction, 'user', JSON.stringify([loginUser]), generation);
+      await restoreOverlay(transaction, 'user', [loginUser.id]);
     });
     await writeCredentials(device.secureStore, credentials);
   }

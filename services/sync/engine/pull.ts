@@ -1,11 +1,11 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, inArray, lt, sql } from 'drizzle-orm';
-import { ENTITY_NAMES } from '@/domain/records/entity-name';
+import { ENTITY_NAMES, type EntityName } from '@/domain/records/entity-name';
 import type { PullResponse } from '@/domain/sync/protocol';
 import type { Db, Transaction } from '@/services/database/local-database';
 import { outbox } from '@/services/database/local-tables';
-import { putRecords } from '@/services/database/records';
+import { putSerializedRecords } from '@/services/database/records';
 import { requeueLostUploads } from '@/services/photos/upload-queue';
 import { readCheckpoint, updateCheckpoint, type Checkpoint } from '@/services/sync/checkpoint';
 import { hasItems } from '@/services/sync/outbox/items';
@@ -17,6 +17,19 @@ import {
 } from '@/services/sync/outbox/overlay';
 
 const JOURNAL_RETENTION_DAYS = 90;
+
+type EntityChanges = { readonly entity: EntityName; readonly ids: string[]; readonly json: string };
+export type Page = Omit<PullResponse, 'changes'> & { readonly changes: readonly EntityChanges[] };
+
+/** Call when a response arrives, so that it is serialized while SQLite stores earlier pages. */
+export function serializePage(response: PullResponse): Page {
+  const changes = ENTITY_NAMES.flatMap((entity): EntityChanges[] => {
+    const records = response.changes[entity] ?? [];
+    const ids = records.map(({ id }) => id);
+    return ids.length === 0 ? [] : [{ entity, ids, json: JSON.stringify(records) }];
+  });
+  return { ...response, changes };
+}
 
 async function pruneJournal(db: Db, serverTime: string): Promise<void> {
   const cutoff = subDays(serverTime, JOURNAL_RETENTION_DAYS).toISOString();
@@ -73,7 +86,7 @@ async function finishPull(
  */
 export async function storePage(
   transaction: Transaction,
-  { changes, cursor, epoch, hasMore, serverTime }: PullResponse,
+  { changes, cursor, epoch, hasMore, serverTime }: Page,
 ): Promise<boolean> {
   const { db } = transaction;
   const checkpoint = await readCheckpoint(db);
@@ -85,11 +98,10 @@ export async function storePage(
     return false;
   }
   const hasOverlay = await hasItems(db, OVERLAY_STATES);
-  for (const entity of ENTITY_NAMES) {
-    const records = changes[entity] ?? [];
-    await putRecords(transaction, entity, records, checkpoint.generation);
+  for (const { entity, ids, json } of changes) {
+    await putSerializedRecords(transaction, entity, json, checkpoint.generation);
     if (hasOverlay) {
-      await restoreOverlay(transaction, entity, records);
+      await restoreOverlay(transaction, entity, ids);
     }
   }
   if (!hasMore) {

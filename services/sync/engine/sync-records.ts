@@ -1,10 +1,9 @@
 import type { AxiosInstance } from 'axios';
 import { settleAll } from '@/domain/settle-all';
-import type { PullResponse } from '@/domain/sync/protocol';
 import { fetchChanges } from '@/services/api/sync-api';
 import type { LocalDatabase } from '@/services/database/local-database';
 import { readCheckpoint } from '@/services/sync/checkpoint';
-import { storePage } from '@/services/sync/engine/pull';
+import { serializePage, storePage, type Page } from '@/services/sync/engine/pull';
 import { pushOutbox } from '@/services/sync/engine/push';
 import type { LocalStore } from '@/services/sync/local-store';
 import { PENDING_STATES, hasItems } from '@/services/sync/outbox/items';
@@ -19,7 +18,7 @@ type SyncRun = {
   readonly onRecordsPulled: (recordCount: number) => void;
 };
 
-type PageBatch = { readonly pages: readonly PullResponse[]; readonly lastPage: PullResponse };
+type PageBatch = { readonly pages: readonly Page[]; readonly lastPage: Page };
 
 /** Fetches the page after `cursor`, and further pages for as long as `shouldContinue` returns true. */
 async function fetchBatch(
@@ -27,10 +26,10 @@ async function fetchBatch(
   cursor: string | null,
   shouldContinue: () => boolean,
 ): Promise<PageBatch> {
-  const pages: PullResponse[] = [];
-  let lastPage: PullResponse | undefined;
+  const pages: Page[] = [];
+  let lastPage: Page | undefined;
   do {
-    lastPage = await fetchChanges(api, lastPage?.cursor ?? cursor);
+    lastPage = serializePage(await fetchChanges(api, lastPage?.cursor ?? cursor));
     store.clock.setServerTime(lastPage.serverTime);
     pages.push(lastPage);
   } while (lastPage.hasMore && pages.length < MAX_BUFFERED_PAGE_COUNT && shouldContinue());
@@ -41,10 +40,7 @@ async function fetchBatch(
  * Stores pages until a screen needs the database, so that a large pull never blocks the app.
  * Returns how many it stored, or null if a replay is due.
  */
-function storePages(
-  database: LocalDatabase,
-  pages: readonly PullResponse[],
-): Promise<number | null> {
+function storePages(database: LocalDatabase, pages: readonly Page[]): Promise<number | null> {
   return database.runTransaction(async (transaction) => {
     for (const [index, page] of pages.entries()) {
       if (page.hasMore && database.hasWaitingOperation()) {
@@ -69,7 +65,7 @@ async function storeBatch(
       return false;
     }
     for (const { changes } of remainingPages.splice(0, storedCount)) {
-      onRecordsPulled(Object.values(changes).reduce((total, { length }) => total + length, 0));
+      onRecordsPulled(changes.reduce((total, { ids }) => total + ids.length, 0));
     }
   }
   await store.reloadUser();

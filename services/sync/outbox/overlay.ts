@@ -32,7 +32,7 @@ async function listOverlaidIds(
   entity: EntityName,
   ids: readonly string[],
 ): Promise<string[]> {
-  return ids.length > 0 ? (await db.values<[string]>(selectOverlaidIds(entity, ids))).flat() : [];
+  return (await db.values<[string]>(selectOverlaidIds(entity, ids))).flat();
 }
 
 async function copyRecords(db: Db, entity: EntityName, condition: SQL): Promise<void> {
@@ -108,10 +108,9 @@ export async function editOverlay(
 export async function restoreOverlay(
   transaction: Transaction,
   entity: EntityName,
-  pulledRecords: readonly EntityRecord[],
+  pulledIds: readonly string[],
 ): Promise<void> {
   const { db } = transaction;
-  const pulledIds = pulledRecords.map(({ id }) => id);
   const overlaidIds = await listOverlaidIds(db, entity, pulledIds);
   if (overlaidIds.length === 0) {
     return;
