@@ -1,3 +1,4 @@
+import type { Asset } from '@/domain/records/asset';
 import { JOB_STATUSES, isSurveyJobType, type Job, type JobStatus } from '@/domain/records/job';
 import { SUBMISSION_INPUT_FIELDS, submissionSchema } from '@/domain/records/submission';
 import { isOfficeRole } from '@/domain/records/user';
@@ -48,8 +49,12 @@ function hasWifiDevice({ records }: RuleContext, siteId: string): boolean {
     .filter(
       ({ type, status }) => status === 'active' && (type === 'cpe' || type === 'access_point'),
     );
-  records.assertLoaded(devices.flatMap(({ id }) => buildIdLookup('wifiDetail', 'id', id)));
-  return devices.some(({ id }) => records.peekRecord('wifiDetail', id) !== null);
+  const hasDetails = ({ id }: Asset): boolean => records.peekRecord('wifiDetail', id) !== null;
+  // Details that the same push added are cached, and save the query.
+  if (!devices.some(hasDetails)) {
+    records.assertLoaded(devices.flatMap(({ id }) => buildIdLookup('wifiDetail', 'id', id)));
+  }
+  return devices.some(hasDetails);
 }
 
 function assertWorkIsComplete(context: RuleContext, job: Job): void {
@@ -93,7 +98,9 @@ const submitRule: Rule<'job'> = {
   listLookups: (fields) => [
     ...buildIdLookup('org', 'id', fields.orgId),
     ...buildIdLookup('site', 'id', fields.siteId),
-    ...buildIdLookup('surveyResponse', 'jobId', fields.id),
+    ...(fields.type === 'wifi_install'
+      ? buildIdLookup('asset', 'siteId', fields.siteId)
+      : buildIdLookup('surveyResponse', 'jobId', fields.id)),
   ],
 };
 

@@ -2,7 +2,7 @@ import type { RuleContext } from '@/domain/rules/rule';
 import { selectRule } from '@/domain/rules/select-rule';
 import type { PushItem } from '@/domain/sync/protocol';
 import type { Lookup } from '@/domain/sync/record-source';
-import { listDependentLookups } from '@/domain/sync/restamp-dependents';
+import { buildHistoryLookup, listDependentLookups } from '@/domain/sync/restamp-dependents';
 
 type PrefetchContext = Pick<RuleContext, 'actor' | 'records'>;
 
@@ -20,12 +20,23 @@ function listItemLookups(item: PushItem, { actor, records }: PrefetchContext): L
   return [
     { entity, field: 'id', value: entityId },
     ...(selectRule(entity, payload, current, actor).listLookups?.(fields, records) ?? []),
-    ...(mayChangeAudience(item) ? listDependentLookups(entityId) : []),
+  ];
+}
+
+/** What `restampDependents` will read, also for the photos that `items` themselves create. */
+function listRestampLookups(items: readonly PushItem[], { records }: PrefetchContext): Lookup[] {
+  const ids = new Set(items.filter(mayChangeAudience).map(({ entityId }) => entityId));
+  const photoItems = items.filter(
+    ({ entity, payload }) => entity === 'photo' && ids.has(payload.parentId as string),
+  );
+  return [
+    ...[...ids].flatMap((id) => listDependentLookups(id, records)),
+    ...photoItems.map(({ entityId }) => buildHistoryLookup(entityId)),
   ];
 }
 
 function listLookups(items: readonly PushItem[], context: PrefetchContext): Lookup[] {
-  const lookups: Lookup[] = [];
+  const lookups = listRestampLookups(items, context);
   for (const item of items) {
     lookups.push(...listItemLookups(item, context));
   }

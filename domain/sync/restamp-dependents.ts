@@ -4,10 +4,16 @@ import { getAudience } from '@/domain/sync/audience';
 import type { Lookup } from '@/domain/sync/record-source';
 import type { UnitOfWork } from '@/domain/sync/unit-of-work';
 
-export function listDependentLookups(id: string): Lookup[] {
+export function buildHistoryLookup(id: string): Lookup {
+  return { entity: 'history', field: 'entityId', value: id };
+}
+
+/** Includes the history of those of the record's photos that are already cached. */
+export function listDependentLookups(id: string, records: UnitOfWork): Lookup[] {
   return [
     { entity: 'photo', field: 'parentId', value: id },
-    { entity: 'history', field: 'entityId', value: id },
+    buildHistoryLookup(id),
+    ...records.peekRecords('photo', 'parentId', id).map((photo) => buildHistoryLookup(photo.id)),
   ];
 }
 
@@ -25,9 +31,7 @@ export function restampDependents(
   }
   const photos = records.getRecords('photo', 'parentId', next.record.id);
   const subjectIds = [next.record.id, ...photos.map(({ id }) => id)];
-  records.assertLoaded(
-    subjectIds.map((value) => ({ entity: 'history', field: 'entityId', value })),
-  );
+  records.assertLoaded(subjectIds.map(buildHistoryLookup));
   for (const photo of photos) {
     records.putRecord('photo', photo);
   }

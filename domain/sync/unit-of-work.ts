@@ -92,9 +92,7 @@ export class UnitOfWork {
     value: string,
   ): EntityRecord<Entity>[] {
     this.assertLoaded([{ entity, field, value }]);
-    return this.getCache(entity)
-      .listRecords(field, value)
-      .filter(({ orgId }) => orgId === this.orgId) as EntityRecord<Entity>[];
+    return this.peekRecords(entity, field, value);
   }
 
   findRecord<Entity extends EntityName>(
@@ -116,6 +114,17 @@ export class UnitOfWork {
   peekRecord<Entity extends EntityName>(entity: Entity, id: string): EntityRecord<Entity> | null {
     const record = this.getCache(entity).getRecord(id);
     return record?.orgId === this.orgId ? (record as EntityRecord<Entity>) : null;
+  }
+
+  /** The cached records whose `field` equals `value`. The source may hold more. */
+  peekRecords<Entity extends EntityName>(
+    entity: Entity,
+    field: ListField<Entity>,
+    value: string,
+  ): EntityRecord<Entity>[] {
+    return this.getCache(entity)
+      .listRecords(field, value)
+      .filter(({ orgId }) => orgId === this.orgId) as EntityRecord<Entity>[];
   }
 
   /** Call after `getRecord(entity, id)`. */

@@ -3,7 +3,8 @@ import { RECORD_SCHEMAS, type EntityRecord } from '@/domain/records/entities';
 import type { EntityName } from '@/domain/records/entity-name';
 import type { Actor, Role } from '@/domain/records/user';
 import { applyPush } from '@/domain/sync/apply-push';
-import { parsePushEntry } from '@/domain/sync/parse-push';
+import { listValidItems, parsePushEntry } from '@/domain/sync/parse-push';
+import { prefetchItems } from '@/domain/sync/prefetch-items';
 import type { PushResult } from '@/domain/sync/protocol';
 import { UnitOfWork } from '@/domain/sync/unit-of-work';
 import { MemoryRecords } from '@/test/support/memory-records';
@@ -32,7 +33,9 @@ export function createMemoryOrg(storage = new MemoryRecords()) {
     const records = new UnitOfWork(orgId, storage.createSource(orgId));
     const receipts = receiptsByUser.get(actor.id) ?? new Map();
     const context = { actor, records, now: createTimestamp(), createId: randomUUID };
-    const { results, newReceipts } = await applyPush(items.map(parsePushEntry), receipts, context);
+    const entries = items.map(parsePushEntry);
+    await prefetchItems(listValidItems(entries), context);
+    const { results, newReceipts } = await applyPush(entries, receipts, context);
     receiptsByUser.set(actor.id, new Map([...receipts, ...newReceipts]));
     for (const { entity, record } of records.listChanges()) {
       storage.putRecord(entity, record);

@@ -4,6 +4,8 @@ import type { RecordSource } from '@/domain/sync/record-source';
 
 /** Record storage in memory, for any number of orgs. */
 export class MemoryRecords {
+  /** The number of calls to the sources' `loadRecords`. */
+  loadCount = 0;
   private readonly tables = new Map(
     ENTITY_NAMES.map((entity) => [entity, new Map<string, EntityRecord>()]),
   );
@@ -23,14 +25,16 @@ export class MemoryRecords {
 
   createSource(orgId: string): RecordSource {
     return {
-      loadRecords: async (queries) =>
-        queries.flatMap(({ entity, field, values }) => {
+      loadRecords: async (queries) => {
+        this.loadCount += 1;
+        return queries.flatMap(({ entity, field, values }) => {
           const records =
             field === 'id'
               ? values.flatMap((id) => this.findRecord(entity, id) ?? [])
               : this.listRecords(entity, orgId).filter((record) => values.includes(record[field]));
           return records.map((record) => tagRecord(entity, record));
-        }),
+        });
+      },
     };
   }
 }

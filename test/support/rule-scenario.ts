@@ -1,5 +1,6 @@
 import { CBRS_TEMPLATE } from '@/domain/forms/built-in/templates';
 import { createMemoryOrg } from '@/test/support/memory-org';
+import type { MemoryRecords } from '@/test/support/memory-records';
 import {
   SITE_POINT,
   buildCreateItem,
@@ -12,8 +13,8 @@ import { CBRS_ANSWERS } from '@/test/support/survey-answers';
 export type RuleScenario = Awaited<ReturnType<typeof createRuleScenario>>;
 
 /** An org in memory with one site, and one job of `jobType` assigned to its surveyor. */
-export async function createRuleScenario(jobType = 'asset_audit') {
-  const org = createMemoryOrg();
+export async function createRuleScenario(jobType = 'asset_audit', storage?: MemoryRecords) {
+  const org = createMemoryOrg(storage);
   const template = org.insertRecord('formTemplate', CBRS_TEMPLATE);
   const siteItem = buildSiteItem();
   const jobItem = buildJobItem(siteItem.entityId, org.surveyor.id, { type: jobType });
