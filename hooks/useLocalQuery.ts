@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   useQuery,
   type FetchQueryOptions,
+  type QueryFunctionContext,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -15,7 +16,7 @@ export type LocalQuery<Data> = {
   /** The query is refetched when any of these changes. */
   readonly entities: readonly ChangeTopic[];
   /** Must not resolve to undefined. */
-  readonly query: (db: Db) => PromiseLike<Data>;
+  readonly query: (db: Db, context: QueryFunctionContext) => PromiseLike<Data>;
 };
 
 type LocalQueryOptions<Data> = LocalQuery<Data> & {
@@ -30,7 +31,7 @@ export function buildFetchOptions<Data>(
 ): FetchQueryOptions<Data> {
   return {
     queryKey: key,
-    queryFn: async (): Promise<Data> => query(db),
+    queryFn: async (context): Promise<Data> => query(db, context),
     meta: { topics: entities } satisfies LocalQueryMeta,
     staleTime: Infinity,
   };

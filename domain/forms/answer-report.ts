@@ -46,7 +46,7 @@ export function buildAnswerReport(
   previous: SurveyVersion = current,
 ): ReportSection[] {
   const answers = getVisibleAnswers(form, current);
-  const previousAnswers = getVisibleAnswers(form, previous);
+  const previousAnswers = previous === current ? answers : getVisibleAnswers(form, previous);
 
   function buildRow(field: FormField, instanceIndex: number): ReportRow {
     const answerKey = getAnswerKey(field.key, instanceIndex);

@@ -67,7 +67,7 @@ export function listAnswers(
   const report = buildAnswerReport(
     template,
     attachPhotos(survey),
-    attachPhotos(returnedSurvey ?? survey),
+    returnedSurvey ? attachPhotos(returnedSurvey) : undefined,
   );
   return report.flatMap(({ section, instanceIndex, rows }) => {
     const prefix = section?.repeatLabel ? `${section.repeatLabel} ${instanceIndex + 1}: ` : '';

@@ -94,8 +94,8 @@ function checkHeightMethods({ surveys, assetWorks }: JobReview): Finding[] {
   return names.length > 0 ? [{ kind: 'typed_heights', names, measuredCount }] : [];
 }
 
-/** What a reviewer should check, most serious first. */
-export function listFindings(review: JobReview): Finding[] {
+/** The findings for which `isFlag` holds, most serious first. */
+export function listFlags(review: JobReview): Finding[] {
   const { job, surveys, assetWorks } = review;
   const reason = job.failedVisitReason;
   const installWorks = job.type === 'wifi_install' ? assetWorks : [];
@@ -107,6 +107,10 @@ export function listFindings(review: JobReview): Finding[] {
     ...surveys.flatMap((survey) => checkAnswers(survey, review)),
     ...reportAssets('missing_assets', assetWorks.filter(isMissing)),
     ...reportAssets('weak_signal', installWorks.filter(hasWeakSignal)),
-    ...checkHeightMethods(review),
   ];
+}
+
+/** What a reviewer should check, most serious first. */
+export function listFindings(review: JobReview): Finding[] {
+  return [...listFlags(review), ...checkHeightMethods(review)];
 }

@@ -7,6 +7,6 @@ export function useReviewQueue(): UseQueryResult<ReviewQueueItem[]> {
   return useLocalQuery({
     key: ['reviewQueue'],
     entities: [...JOB_REVIEW_ENTITIES, 'user'],
-    query: listReviewQueue,
+    query: (db, { signal }) => listReviewQueue(db, signal),
   });
 }
