@@ -33,6 +33,8 @@ const ROUTE_PLUGINS = [
 /** Long enough for the largest upload on a slow mobile link. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
 const DRAIN_INTERVAL_MS = 100;
+/** Covers the reply to a full push, for which a stream costs more than the compression. */
+const MAX_INLINE_COMPRESSION_BYTES = 64 * 1024;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 /** `close` ends only the connections that are idle at that moment; the rest would be kept alive. */
@@ -75,6 +77,7 @@ export function buildApp(context: ServerContext): FastifyInstance {
   app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
+    syncThreshold: MAX_INLINE_COMPRESSION_BYTES,
   });
   app.register(multipart);
   app.register(async (api) => {
