@@ -45,6 +45,22 @@ test('the office narrows the list by count card, filter and search', async ({ or
   await expect(rows).toHaveText([/Cafe install/]);
 });
 
+test('a job opens with its loading state while the database is busy', async ({
+  org,
+  openPhone,
+}) => {
+  await seedJob(org);
+  const page = await openPhone(org.surveyor);
+  const row = getRow(page, 'Larimer rooftop');
+  await expect(row).toBeVisible();
+  await setDevice(page, { databaseMode: 'stalled' });
+
+  await row.click();
+
+  await expect(page.getByRole('heading', { name: 'Site', exact: true })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
 test('the list loads further pages as it scrolls', async ({ org, openPhone }) => {
   const sites = Array.from({ length: 60 }, (_, index) =>
     buildSiteItem({ code: `DEN-${100 + index}` }),

@@ -48,6 +48,20 @@ test('an inbox item opens its record and becomes read', async ({ org, openPhone 
   await expect(getButton(page, 'Notifications, 1 unread')).toBeVisible();
 });
 
+test("an inbox item's age advances while it is shown", async ({ org, openPhone }) => {
+  await seedJob(org);
+  const page = await openPhone(org.surveyor);
+  // A sync would set the app's clock back to the server's.
+  await setDevice(page, { isOffline: true });
+  await page.clock.install();
+  await getButton(page, /^Notifications/).click();
+  await expect(getButton(page, /Larimer rooftop/)).toContainText('just now');
+
+  await page.clock.fastForward('02:00:00');
+
+  await expect(getButton(page, /Larimer rooftop/)).toContainText('2 hours ago');
+});
+
 test('the inbox shows a review result with its site and note', async ({ org, openPhone }) => {
   const { jobId } = await seedJob(org);
   await org.coordinator.seedItems([
