@@ -1,4 +1,4 @@
-import { count, desc, eq, inArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { count, desc, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { CatalogEntry } from '@/domain/assets/catalog';
 import { normalizeGponSerial } from '@/domain/labels/gpon';
 import type { Asset } from '@/domain/records/asset';
@@ -34,22 +34,19 @@ export function searchAssets(db: Db, search: string, limit: number): Promise<Ass
     )
     .orderBy(...SEARCH_COLUMNS)
     .limit(limit);
-  const matchingWifiIds = db
-    .select({ id: wifiDetails.id })
+  const wifiRowIds = db
+    .select({ rowId: sql`(select rowid from asset where asset.id = wifiDetail.id)` })
     .from(wifiDetails)
     .where(containsDigits(wifiDetails.mac, digits))
     .orderBy(wifiDetails.mac)
-    .limit(limit);
+    .limit(isMacFragment ? limit : 0);
+  // With `or` in place of the union, SQLite would run each subquery twice.
+  const isMatch = sql`${ROW_ID} in (select * from ${matchingRowIds} union all select * from ${wifiRowIds})`;
   return db
     .select({ asset: assets.data, siteName: sites.name })
     .from(assets)
     .leftJoin(sites, eq(sites.id, assets.siteId))
-    .where(
-      or(
-        inArray(ROW_ID, matchingRowIds),
-        isMacFragment ? inArray(assets.id, matchingWifiIds) : undefined,
-      ),
-    )
+    .where(isMatch)
     .orderBy(...SEARCH_COLUMNS)
     .limit(limit);
 }
