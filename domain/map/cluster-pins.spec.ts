@@ -85,6 +85,14 @@ describe('clusterPins', () => {
     });
   });
 
+  it('omits a lone pin whose marker is outside the view', () => {
+    checkScenes(({ viewport, clusters }) => {
+      const lonePins = clusters.filter(({ pinCount }) => pinCount === 1);
+      const marginPx = MARKER_SPACING_PX / 2 + 0.01;
+      expect(lonePins.filter((pin) => !isInView(pin, viewport, marginPx))).toEqual([]);
+    });
+  });
+
   it('keeps markers apart', () => {
     checkScenes(({ viewport, clusters }) => {
       const offsets = clusters.map((cluster) => getPixelOffset(cluster, viewport));

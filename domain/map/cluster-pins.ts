@@ -128,16 +128,27 @@ function takeOverlappingGroup<Pin extends Point>(
   return null;
 }
 
-/** Merges the groups of `cells` until no two are closer than `minDistance`. */
+/** The cells at the edges reach beyond the view. A lone pin out there needs no marker. */
+function isHiddenPin({ x, y, pinCount }: Group<Point>, viewport: Viewport): boolean {
+  const { width, height, worldSizePx } = viewport;
+  return (
+    pinCount === 1 &&
+    (2 * Math.abs(x - viewport.x) * worldSizePx > width + MARKER_SPACING_PX ||
+      2 * Math.abs(y - viewport.y) * worldSizePx > height + MARKER_SPACING_PX)
+  );
+}
+
+/** Merges the groups of `cells` until no two are closer than `MARKER_SPACING_PX`. */
 function mergeOverlaps<Pin extends Point>(
   cells: readonly (Group<Pin> | undefined)[],
-  minDistance: number,
+  viewport: Viewport,
 ): Group<Pin>[] {
+  const minDistance = MARKER_SPACING_PX / viewport.worldSizePx;
   const groups: Group<Pin>[] = [];
   let maxY = 0;
   for (let cellIndex = 0; cellIndex < cells.length; cellIndex += 1) {
     let group = cells[cellIndex];
-    if (group) {
+    if (group && !isHiddenPin(group, viewport)) {
       // A merge moves the centroid, which can then overlap another group.
       let other = takeOverlappingGroup(groups, group, minDistance);
       while (other) {
@@ -161,10 +172,8 @@ export function clusterPins<Pin extends Point>(
   viewport: Viewport,
 ): Cluster<Pin>[] {
   const cells = groupByCell(indexes, getCellWindow(viewport));
-  return mergeOverlaps(cells, MARKER_SPACING_PX / viewport.worldSizePx).map(
-    ({ x, y, pinCount, anchorCount, firstRange }) => {
-      const { lat, lng } = fromMercator(x, y);
-      return { lat, lng, pinCount, anchorCount, firstRange };
-    },
-  );
+  return mergeOverlaps(cells, viewport).map(({ x, y, pinCount, anchorCount, firstRange }) => {
+    const { lat, lng } = fromMercator(x, y);
+    return { lat, lng, pinCount, anchorCount, firstRange };
+  });
 }
