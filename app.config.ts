@@ -1,11 +1,11 @@
 // Lets this file and its plugins import TypeScript modules.
 import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
 import { BRAND_COLORS } from './constants/logo';
 import { version } from './package.json';
 import { readBuildSettings } from './plugins/build-settings';
 import { USAGE_DESCRIPTIONS } from './plugins/usage-descriptions';
 import type { AppSettings } from './services/device/native/app-settings';
-import type { ExpoConfig } from 'expo/config';
 
 /** The project template or a library's manifest declares each of these, and the app uses none. */
 const UNUSED_ANDROID_PERMISSIONS = [

@@ -1,7 +1,8 @@
+// First, because it installs the native module that expo-sqlite reads on import.
+import { readDatabaseBytes, sqliteState } from '@/test/native/support/native-sqlite';
 import { Directory, File, Paths } from 'expo-file-system';
 import { nativeDatabase } from '@/services/device/native/database';
 import { resetFileSystem } from '@/test/native/support/file-system';
-import { readDatabaseBytes, sqliteState } from '@/test/native/support/native-sqlite';
 
 const NAME = 'user.db';
 const KEY = 'ab'.repeat(32);
